@@ -1,0 +1,7 @@
+module.exports = {
+  name: 'Flambeau',
+  slug: 'flambeau',
+  scheme: 'flambeau',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+};
