@@ -1,0 +1,6 @@
+import { Router } from 'express';
+
+// TODO
+export function createAssociationRouter() {
+  return Router();
+}

@@ -1,0 +1,6 @@
+import { Router } from 'express';
+
+// TODO
+export function createPhotoRouter() {
+  return Router();
+}

@@ -1,0 +1,3 @@
+export function createSearchFunctions() {
+  return {};
+}
