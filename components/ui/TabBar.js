@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SCREEN_PADDING, TAB_BAR_HEIGHT } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import useTabBarInset from '../../hooks/useTabBarInset';
+import { playSelectionHaptic } from '../../utils/haptics';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** The floating pill. `tabs` is `[{ key, label, icon, isSelected, onPress }]`. `centerAction` sits between them. */
+export default function TabBar({ tabs, centerAction }) {
+  const { colors } = useTheme();
+  const bottom = useTabBarInset() - TAB_BAR_HEIGHT;
+  const middleIndex = tabs.length / 2;
+
+  function renderTab({ key, label, icon, isSelected, onPress }) {
+    const color = isSelected ? 'link' : 'textMuted';
+    const handlePress = () => {
+      playSelectionHaptic();
+      onPress();
+    };
+    return (
+      <Touchable
+        key={key}
+        role="tab"
+        aria-label={label}
+        aria-selected={isSelected}
+        onPress={handlePress}
+        style={styles.tab}
+      >
+        <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+        <AppText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {label}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          bottom,
+          backgroundColor: colors.surfaceRaised,
+          borderColor: colors.surfaceRaisedBorder,
+          boxShadow: colors.raisedShadow,
+        },
+      ]}
+    >
+      {tabs.slice(0, middleIndex).map(renderTab)}
+      {centerAction}
+      {tabs.slice(middleIndex).map(renderTab)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: SCREEN_PADDING,
+    right: SCREEN_PADDING,
+    height: TAB_BAR_HEIGHT,
+    paddingHorizontal: 4,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    flexDirection: 'row',
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
+});

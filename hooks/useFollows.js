@@ -1,0 +1,6 @@
+// TODO
+const NONE = new Set();
+
+export function useFollowedBusinessIds() {
+  return NONE;
+}

@@ -1,0 +1,6 @@
+import Screen from '../../components/ui/Screen';
+
+// TODO
+export default function ProfileScreen() {
+  return <Screen title="Profile" />;
+}

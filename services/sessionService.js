@@ -1,0 +1,5 @@
+import { onAuthStateChanged } from 'firebase/auth';
+
+export function subscribeToUserId(firebase, onUserId) {
+  return onAuthStateChanged(firebase.auth, (user) => onUserId(user?.uid ?? null));
+}
