@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { signInWithCustomToken } from 'firebase/auth';
+import { disableNetwork, enableNetwork, setLogLevel, terminate } from 'firebase/firestore';
+import App from '../../App';
+import { authPersistence } from '../../api/authPersistence';
+import { createEmulatorClient } from '../../dev/emulators/client';
+import { createFakePushGateway } from '../../dev/fakePush';
+import { createFakeAdapters } from '../../dev/fakes/fakeAdapters';
+import { getWebBaseUrl } from '../../dev/settings';
+import { navigationRef } from '../../navigation/navigationRef';
+import { connectBackend } from './backend';
+import { resetStores } from './resettableZustand';
+import { testMaps } from './TestMap';
+
+const onlineFetch = globalThis.fetch;
+const offlineFetch = () => Promise.reject(new TypeError('Network request failed'));
+
+let runningApp = null;
+
+setLogLevel('silent');
+
+async function stopApp() {
+  if (!runningApp) return;
+  const { unmount, firebase } = runningApp;
+  runningApp = null;
+  unmount();
+  globalThis.fetch = onlineFetch;
+  await terminate(firebase.firestore);
+  await deleteApp(firebase.app);
+}
+
+/** Clears memory as a process exit does, and leaves `storedEntries` in AsyncStorage. */
+async function resetDevice(storedEntries) {
+  resetStores();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(storedEntries);
+}
+
+afterEach(stopApp);
+
+// The project in which the emulator runs the functions and their triggers.
+export const { auth, firestore, seed, findDocuments, readDocument } = connectBackend();
+
+async function startApp(options) {
+  const { city, user, route, isOnline = true, isAdminBuild = false, pushToken, overrides, ...adapterOptions } = options;
+  const firebase = createEmulatorClient({ persistence: authPersistence, appName: 'test' });
+  const dependencies = {
+    ...createFakeAdapters({ isOnline, ...adapterOptions }),
+    config: { defaultCityId: city.id, isAdminBuild, webBaseUrl: getWebBaseUrl() },
+    crashReporter: { captureError: jest.fn() },
+    firebase,
+    maps: testMaps,
+    pushGateway: createFakePushGateway({ token: pushToken }),
+    ...overrides,
+  };
+
+  /** Cuts or restores the connection without telling the app, as a weak signal does. */
+  async function setConnected(isConnected) {
+    globalThis.fetch = isConnected ? onlineFetch : offlineFetch;
+    await (isConnected ? enableNetwork : disableNetwork)(firebase.firestore);
+  }
+
+  if (!isOnline) await setConnected(false);
+  if (user) await signInWithCustomToken(firebase.auth, await auth.createCustomToken(user.id));
+  runningApp = { firebase, unmount: render(<App dependencies={dependencies} />).unmount };
+  await screen.findByRole('tab', { name: 'Map', includeHiddenElements: true });
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+
+  const navigate = (...routeArguments) => act(() => navigationRef.navigate(...routeArguments));
+  if (route) navigate(...route);
+
+  return {
+    dependencies,
+    pushToken,
+    navigate,
+    setConnected,
+    async setOnline(newIsOnline) {
+      await setConnected(newIsOnline);
+      act(() => dependencies.network.setOnline(newIsOnline));
+    },
+    /** A cold start on the same device: only AsyncStorage survives. */
+    async restart(changedOptions) {
+      await stopApp();
+      await resetDevice(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+      return startApp({ ...options, user: undefined, route: undefined, ...changedOptions });
+    },
+  };
+}
+
+/**
+ * Starts the whole app on a new device, against the emulators, and stops any earlier one.
+ * Options: `city` (the default home city), `user` (signed in), `route` (`[name, params]`),
+ * `preferences`, `isAdminBuild`, `overrides` (dependencies), and those of `createFakeAdapters`.
+ */
+export async function renderApp({ preferences, ...options }) {
+  await stopApp();
+  const state = { hasSeenLocationIntro: true, ...preferences };
+  await resetDevice([['flambeau:preferences', JSON.stringify({ state, version: 1 })]]);
+  return startApp({ pushToken: randomUUID(), ...options });
+}

@@ -1,0 +1,1 @@
+export const consoleCrashReporter = { captureError: (error) => console.info('Crash report:', error) };

@@ -1,0 +1,4 @@
+// TODO
+export function createFakePhotoPicker() {
+  return {};
+}

@@ -1,0 +1,1 @@
+module.exports = { name: 'Flambeau preview', slug: 'flambeau-preview', platforms: ['web'], web: { bundler: 'metro' } };
