@@ -1,4 +1,6 @@
+import MemberListeners from '../MemberListeners';
+
 // TODO
 export default function ScheduleReminders() {
-  return null;
+  return <MemberListeners />;
 }
