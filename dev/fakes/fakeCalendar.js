@@ -1,4 +1,11 @@
-// TODO
+/** A calendar whose form is always saved. `addedEvents` records the entries. */
 export function createFakeCalendar() {
-  return {};
+  const addedEvents = [];
+  return {
+    addedEvents,
+    async addEvent(entry) {
+      addedEvents.push(entry);
+      return 'saved';
+    },
+  };
 }
