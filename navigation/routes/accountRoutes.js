@@ -1,1 +1,3 @@
-export default [];
+import SignInSheet from '../../screens/signIn/SignInSheet';
+
+export default [{ name: 'SignIn', component: SignInSheet, isSheet: true }];
