@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { assertFails, assertSucceeds, initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { readFile } from 'node:fs/promises';
+import { setLogLevel } from 'firebase/firestore';
+import { LOOPBACK_HOST, PORTS } from '../../dev/settings';
+import { connectBackend } from './backend';
+
+/**
+ * Loads firestore.rules into a project that only this test file uses. Before each test, `world`
+ * gets a city, a business, its owner, another business's owner, a member and a moderator.
+ */
+export function setUpRules() {
+  const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
+  const { seed, firestore } = connectBackend(projectId);
+  const world = {};
+  const clients = new Map();
+  let environment;
+
+  beforeAll(async () => {
+    setLogLevel('silent');
+    const rules = await readFile('firestore.rules', 'utf8');
+    environment = await initializeTestEnvironment({
+      projectId,
+      firestore: { rules, host: LOOPBACK_HOST, port: PORTS.firestore },
+    });
+    const city = await seed.addCity();
+    [world.owner, world.otherOwner, world.member, world.moderator] = await Promise.all(
+      ['member', 'member', 'member', 'moderator'].map((role) => seed.addUser(city, { role })),
+    );
+    world.otherBusiness = await seed.addBusiness(city, { owner: world.otherOwner });
+  });
+
+  beforeEach(async () => {
+    world.city = await seed.addCity();
+    world.business = await seed.addBusiness(world.city, { owner: world.owner });
+  });
+
+  afterAll(() => environment.cleanup());
+
+  /** Returns the Firestore client of `user`, or of a guest. */
+  function getClient(user) {
+    if (!clients.has(user?.id)) {
+      clients.set(
+        user?.id,
+        (user ? environment.authenticatedContext(user.id) : environment.unauthenticatedContext()).firestore(),
+      );
+    }
+    return clients.get(user?.id);
+  }
+
+  return { world, seed, firestore, getClient };
+}
+
+export const expectAllowed = assertSucceeds;
+export const expectDenied = assertFails;
