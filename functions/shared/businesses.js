@@ -50,6 +50,7 @@ export function buildBusinessDocument(fields, nowMs) {
     hasUpcomingItems: false,
     offsiteGeohashes: [],
     itemCounts: { specials: 0, events: 0, popups: 0 },
+    itemsReadAt: null,
     createdAt: new Date(nowMs),
     updatedAt: new Date(nowMs),
     ...fields,

@@ -1,10 +1,17 @@
+import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
 import { geohashForLocation } from 'geofire-common';
 import { toModel } from '../../shared/documents.js';
 import { DAY_MS } from '../../shared/durations.js';
-import { UPCOMING_ITEM_DAYS } from '../../shared/limits.js';
+import { MAX_ITEM_COUNT, UPCOMING_ITEM_DAYS } from '../../shared/limits.js';
 
 const OFFSITE_PRECISIONS = [4, 5, 6];
+
+// Three lists of this size, with their geohashes, stay under Firestore's 1 MiB document limit.
+const MAX_LIST_BYTES = 250_000;
+
+// Covers the date's timezone offset and an overnight end.
+const ONE_TIME_SPECIAL_MARGIN_MS = 3 * DAY_MS;
 
 const MAP_FIELDS = {
   specials: ['id', 'title', 'deal', 'kind', 'days', 'date', 'start', 'end', 'soldOutDate', 'confirmedAtMs'],
@@ -12,12 +19,36 @@ const MAP_FIELDS = {
   popups: ['id', 'label', 'lat', 'lng', 'startMs', 'endMs'],
 };
 
-function pickFields(item, fields) {
-  return Object.fromEntries(fields.map((field) => [field, item[field] ?? null]));
+/** Returns the map's copies of as many leading `items` as fit in MAX_LIST_BYTES. */
+function copyForMap(items, fields) {
+  const copies = [];
+  let byteCount = 0;
+  for (const item of items) {
+    const copy = Object.fromEntries(fields.map((field) => [field, item[field] ?? null]));
+    byteCount += Buffer.byteLength(JSON.stringify(copy));
+    if (byteCount > MAX_LIST_BYTES) break;
+    copies.push(copy);
+  }
+  return copies;
+}
+
+function selectCurrentSpecials(specials, nowMs) {
+  return specials.filter(
+    ({ hidden, date }) => !hidden && (!date || Date.parse(date) + ONE_TIME_SPECIAL_MARGIN_MS > nowMs),
+  );
+}
+
+function selectUpcoming(items, nowMs) {
+  const horizonMs = nowMs + UPCOMING_ITEM_DAYS * DAY_MS;
+  return items
+    .filter(({ hidden, status, startMs }) => !hidden && status !== 'cancelled' && startMs < horizonMs)
+    .sort((first, second) => first.startMs - second.startMs);
 }
 
 function listOffsiteGeohashes(items) {
-  const geohashes = items.filter(({ lat }) => lat !== null).map(({ lat, lng }) => geohashForLocation([lat, lng]));
+  const geohashes = items
+    .filter(({ lat, lng }) => Number.isFinite(lat) && Number.isFinite(lng))
+    .map(({ lat, lng }) => geohashForLocation([lat, lng]));
   return [
     ...new Set(geohashes.flatMap((geohash) => OFFSITE_PRECISIONS.map((precision) => geohash.slice(0, precision)))),
   ];
@@ -25,42 +56,61 @@ function listOffsiteGeohashes(items) {
 
 /** Returns the business fields derived from its specials, future events and future popups. */
 export function buildUpcomingFields({ specials, events, popups }, nowMs) {
-  const selectUpcoming = (items) =>
-    items
-      .filter(
-        ({ hidden, status, startMs }) =>
-          !hidden && status !== 'cancelled' && startMs < nowMs + UPCOMING_ITEM_DAYS * DAY_MS,
-      )
-      .sort((first, second) => first.startMs - second.startMs);
-  const items = {
-    specials: specials.filter(({ hidden }) => !hidden).map((special) => pickFields(special, MAP_FIELDS.specials)),
-    events: selectUpcoming(events).map((event) => pickFields(event, MAP_FIELDS.events)),
-    popups: selectUpcoming(popups).map((popup) => pickFields(popup, MAP_FIELDS.popups)),
+  const selected = [
+    selectCurrentSpecials(specials, nowMs),
+    selectUpcoming(events, nowMs),
+    selectUpcoming(popups, nowMs),
+  ];
+  const copies = {
+    specials: copyForMap(selected[0], MAP_FIELDS.specials),
+    events: copyForMap(selected[1], MAP_FIELDS.events),
+    popups: copyForMap(selected[2], MAP_FIELDS.popups),
   };
+  const copyCount = Object.values(copies).flat().length;
   return {
-    upcomingItems: { ...items, isTruncated: false },
-    hasUpcomingItems: Object.values(items).some((list) => list.length > 0),
-    offsiteGeohashes: listOffsiteGeohashes([...items.events, ...items.popups]),
+    upcomingItems: { ...copies, isTruncated: copyCount < selected.flat().length },
+    hasUpcomingItems: copyCount > 0,
+    offsiteGeohashes: listOffsiteGeohashes([...copies.events, ...copies.popups]),
     itemCounts: { specials: specials.length, events: events.length, popups: popups.length },
   };
 }
 
-/** Rebuilds from the source collections in a transaction, since triggers arrive unordered and sometimes twice. */
-export function rebuildUpcomingItems({ firestore, clock }, businessId) {
-  return firestore.runTransaction(async (transaction) => {
-    const nowMs = clock.getNowMs();
-    const businessRef = firestore.doc(`businesses/${businessId}`);
-    if (!(await transaction.get(businessRef)).exists) return;
+async function readItems(firestore, transaction, businessId, nowMs) {
+  async function readModels(collectionName, { isDated }) {
+    const allItems = firestore.collection(collectionName).where('businessId', '==', businessId);
+    const items = isDated ? allItems.where('end', '>', new Date(nowMs)) : allItems;
+    // The counts that the rules check lag behind a burst of writes, so the quota can be exceeded.
+    return (await transaction.get(items.limit(2 * MAX_ITEM_COUNT[collectionName]))).docs.map(toModel);
+  }
+  const [specials, events, popups] = await Promise.all([
+    readModels('specials', { isDated: false }),
+    readModels('events', { isDated: true }),
+    readModels('popups', { isDated: true }),
+  ]);
+  return { specials, events, popups };
+}
 
-    const queryItems = (collectionName) => firestore.collection(collectionName).where('businessId', '==', businessId);
-    const readModels = async (query) => (await transaction.get(query)).docs.map(toModel);
-    const [specials, events, popups] = await Promise.all([
-      readModels(queryItems('specials')),
-      readModels(queryItems('events').where('end', '>', new Date(nowMs))),
-      readModels(queryItems('popups').where('end', '>', new Date(nowMs))),
-    ]);
-    transaction.update(businessRef, {
-      ...buildUpcomingFields({ specials, events, popups }, nowMs),
+/**
+ * Rebuilds from the source collections in a transaction, since triggers arrive unordered and
+ * sometimes twice. It writes even when the copy is unchanged, because search follows `updatedAt`
+ * for events past the copy's horizon, unless `shouldSkipUnchanged` is set. `changedAt`, the commit
+ * time of the write that prompted it, skips the work when an earlier rebuild has seen that write.
+ */
+export function rebuildUpcomingItems({ firestore, clock }, businessId, { changedAt, shouldSkipUnchanged } = {}) {
+  return firestore.runTransaction(async (transaction) => {
+    const business = await transaction.get(firestore.doc(`businesses/${businessId}`));
+    if (!business.exists || (changedAt && business.get('itemsReadAt') > changedAt)) return;
+
+    const nowMs = clock.getNowMs();
+    const fields = buildUpcomingFields(await readItems(firestore, transaction, businessId, nowMs), nowMs);
+    if (
+      shouldSkipUnchanged &&
+      Object.entries(fields).every(([field, value]) => isDeepStrictEqual(business.get(field), value))
+    )
+      return;
+    transaction.update(business.ref, {
+      ...fields,
+      itemsReadAt: business.readTime,
       updatedAt: FieldValue.serverTimestamp(),
     });
   });
