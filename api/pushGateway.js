@@ -18,7 +18,10 @@ export const pushGateway = {
   },
 
   onOpen(handler) {
-    const handleResponse = (response) => handler(toNotification(response.notification));
+    function handleResponse(response) {
+      Notifications.clearLastNotificationResponse();
+      handler(toNotification(response.notification));
+    }
     const launchResponse = Notifications.getLastNotificationResponse();
     if (launchResponse) handleResponse(launchResponse);
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -1,5 +1,5 @@
 import DevLogins from './DevLogins.js';
-import { createEmulatorClient } from './emulators/client.js';
+import { createEmulatorClient, createOutboxReader } from './emulators/client.js';
 import { createFakePushGateway } from './fakePush.js';
 import { consoleCrashReporter } from './fakes/consoleCrashReporter.js';
 import { DEMO_CITY_ID, getWebBaseUrl } from './settings.js';
@@ -12,6 +12,6 @@ export function createDevDependencies({ host, persistence, pushToken }) {
     config: { defaultCityId: DEMO_CITY_ID, isAdminBuild: true, webBaseUrl: getWebBaseUrl(host) },
     crashReporter: consoleCrashReporter,
     firebase,
-    pushGateway: createFakePushGateway({ token: pushToken }),
+    pushGateway: createFakePushGateway({ token: pushToken, readOutbox: createOutboxReader(firebase) }),
   };
 }

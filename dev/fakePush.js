@@ -1,3 +1,5 @@
+const POLL_INTERVAL_MS = 2000;
+
 /** The server's PushGateway. Records each send in `sentMessages` and in the `devOutbox` collection. */
 export function createFakePushSender(firestore) {
   const sentMessages = [];
@@ -11,19 +13,48 @@ export function createFakePushSender(firestore) {
   };
 }
 
-/** The app's PushGateway. `deliver` and `open` act as the system does for an arrival and a tap. */
-export function createFakePushGateway({ token }) {
+/**
+ * The app's PushGateway. Once registered, it polls `readOutbox(token)` for the sender's messages.
+ * `deliver` and `open` act as the system does for an arrival and a tap.
+ */
+export function createFakePushGateway({ token, readOutbox }) {
   const receiveHandlers = new Set();
   const openHandlers = new Set();
-  const addHandler = (handlers) => (handler) => {
-    handlers.add(handler);
-    return () => handlers.delete(handler);
-  };
+  const deliveredIds = new Set();
+  let isRegistered = false;
+
+  function deliver(notification) {
+    receiveHandlers.forEach((handler) => handler(notification));
+  }
+
+  async function deliverNewMessages() {
+    if (!isRegistered) return;
+    // A failed poll means that the device is offline, and the next one catches up.
+    const messages = await readOutbox(token).catch(() => []);
+    for (const message of messages.filter(({ id }) => !deliveredIds.has(id))) {
+      deliveredIds.add(message.id);
+      deliver(message);
+    }
+  }
+
   return {
-    register: async () => token,
-    onReceive: addHandler(receiveHandlers),
-    onOpen: addHandler(openHandlers),
-    deliver: (notification) => receiveHandlers.forEach((handler) => handler(notification)),
+    async register() {
+      isRegistered = true;
+      return token;
+    },
+    onReceive(handler) {
+      const timer = setInterval(deliverNewMessages, POLL_INTERVAL_MS);
+      receiveHandlers.add(handler);
+      return () => {
+        clearInterval(timer);
+        receiveHandlers.delete(handler);
+      };
+    },
+    onOpen(handler) {
+      openHandlers.add(handler);
+      return () => openHandlers.delete(handler);
+    },
+    deliver,
     open: (notification) => openHandlers.forEach((handler) => handler(notification)),
   };
 }

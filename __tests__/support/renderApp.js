@@ -6,7 +6,7 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork, enableNetwork, setLogLevel, terminate } from 'firebase/firestore';
 import App from '../../App';
 import { authPersistence } from '../../api/authPersistence';
-import { createEmulatorClient } from '../../dev/emulators/client';
+import { createEmulatorClient, createOutboxReader } from '../../dev/emulators/client';
 import { createFakePushGateway } from '../../dev/fakePush';
 import { createFakeAdapters } from '../../dev/fakes/fakeAdapters';
 import { getWebBaseUrl } from '../../dev/settings';
@@ -53,7 +53,7 @@ async function startApp(options) {
     crashReporter: { captureError: jest.fn() },
     firebase,
     maps: testMaps,
-    pushGateway: createFakePushGateway({ token: pushToken }),
+    pushGateway: createFakePushGateway({ token: pushToken, readOutbox: createOutboxReader(firebase) }),
     ...overrides,
   };
 

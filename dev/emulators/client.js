@@ -1,6 +1,6 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
+import { connectFunctionsEmulator, httpsCallable } from 'firebase/functions';
 import { createFirebaseClient } from '../../api/firebaseClient.js';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../settings.js';
 
@@ -15,4 +15,9 @@ export function createEmulatorClient({ persistence, host = LOOPBACK_HOST, appNam
   connectFirestoreEmulator(firebase.firestore, host, PORTS.firestore);
   connectFunctionsEmulator(firebase.functions, host, PORTS.functions);
   return firebase;
+}
+
+/** Returns the `readOutbox` option of `createFakePushGateway`. */
+export function createOutboxReader(firebase) {
+  return async (token) => (await httpsCallable(firebase.functions, 'readDevOutbox')({ token })).data;
 }

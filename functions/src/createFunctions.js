@@ -7,6 +7,7 @@ import { createHttpFunctions } from './http/index.js';
 import { createItemFunctions } from './items/index.js';
 import { createLiveFunctions } from './live/index.js';
 import { createModerationFunctions } from './moderation/index.js';
+import { createNotificationFunctions } from './notifications/index.js';
 import { createOwnerFunctions } from './owners/index.js';
 import { createPhotoFunctions } from './photos/index.js';
 import { createScheduleFunctions } from './schedule/index.js';
@@ -34,6 +35,7 @@ export function createFunctions(dependencies) {
     ...createItemFunctions(dependencies),
     ...createLiveFunctions(dependencies),
     ...createModerationFunctions(dependencies),
+    ...createNotificationFunctions(dependencies),
     ...createOwnerFunctions(dependencies),
     ...createPhotoFunctions(dependencies),
     ...createScheduleFunctions(dependencies),
