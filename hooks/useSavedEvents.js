@@ -6,6 +6,7 @@ import useLiveQuery from './useLiveQuery';
 import useOptimisticToggle from './useOptimisticToggle';
 import { useUserId } from './useSession';
 import useUndoableRemoval from './useUndoableRemoval';
+import useWrite from './useWrite';
 
 const savedEventKeys = { list: (userId) => ['savedEvents', userId] };
 
@@ -25,15 +26,27 @@ export function useCachedSavedEvents(select) {
   return useCachedData(savedEventKeys.list(useUserId()), select);
 }
 
-export function useSaveToggle(event, business, { onError } = {}) {
-  const eventId = event.id;
-  const isSaved = useCachedSavedEvents((savedEvents) => savedEvents.some((saved) => saved.eventId === eventId));
+export function useIsEventSaved(eventId) {
+  return useCachedSavedEvents((savedEvents) => savedEvents.some((saved) => saved.eventId === eventId)) ?? false;
+}
+
+function createSaveWrite(event, business) {
+  return (firebase, userId) =>
+    saveEvent(firebase, { userId, eventId: event.id, copy: buildSavedEventCopy(event, business) });
+}
+
+/** A mutation whose variable is the member's ID. */
+export function useSaveEvent(event, business) {
+  return useWrite(createSaveWrite(event, business));
+}
+
+export function useSaveToggle(event, business, { onError }) {
   return useOptimisticToggle({
-    targetId: eventId,
-    isStoredOn: Boolean(isSaved),
+    targetId: event.id,
+    isStoredOn: useIsEventSaved(event.id),
     intent: 'save',
-    turnOn: (firebase, userId) => saveEvent(firebase, { userId, eventId, copy: buildSavedEventCopy(event, business) }),
-    turnOff: (firebase, userId) => removeSavedEvent(firebase, { userId, eventId }),
+    turnOn: createSaveWrite(event, business),
+    turnOff: (firebase, userId) => removeSavedEvent(firebase, { userId, eventId: event.id }),
     onError,
   });
 }

@@ -5,7 +5,7 @@ import useToast from './useToast';
 import useWrite from './useWrite';
 
 /**
- * Returns `removeWithUndo(model, { message, canUndo })`, which calls `remove(firebase, model)` and
+ * Returns `removeWithUndo(model, message)`, which calls `remove(firebase, model)` and
  * shows a toast whose Undo calls `restore(firebase, model)`. A failure of either replaces the toast.
  */
 export default function useUndoableRemoval({ remove, restore }) {
@@ -15,10 +15,10 @@ export default function useUndoableRemoval({ remove, restore }) {
   const { mutate: restoreModel } = useWrite(restore, { onError });
 
   return useCallback(
-    (model, { message, canUndo = true }) => {
+    (model, message) => {
       playSelectionHaptic();
       removeModel(model);
-      showToast(message, canUndo ? { actionLabel: 'Undo', onAction: () => restoreModel(model) } : {});
+      showToast(message, { actionLabel: 'Undo', onAction: () => restoreModel(model) });
     },
     [removeModel, restoreModel, showToast],
   );

@@ -1,4 +1,25 @@
-// TODO
-export default function EventPlanningRows() {
-  return null;
+import { useNowMs } from '../../contexts/ClockContext';
+import useAddToCalendar from '../../hooks/useAddToCalendar';
+import Card from '../ui/Card';
+import ListRow from '../ui/ListRow';
+import ReminderRow from './ReminderRow';
+
+/** The card with Remind me and Add to calendar. Renders nothing for an event that nobody can attend. */
+export default function EventPlanningRows({ event, business }) {
+  const nowMs = useNowMs();
+  const calendarMutation = useAddToCalendar(event, business);
+  if (event.status === 'cancelled' || event.hidden || event.endMs <= nowMs) return null;
+
+  return (
+    <Card isList>
+      <ReminderRow event={event} business={business} />
+      <ListRow
+        icon="calendar"
+        title="Add to calendar"
+        aria-label="Add to calendar"
+        isDisabled={calendarMutation.isPending}
+        onPress={() => calendarMutation.mutate()}
+      />
+    </Card>
+  );
 }

@@ -1,6 +1,7 @@
+import { useReminderSync } from '../../hooks/useReminders';
 import MemberListeners from '../MemberListeners';
 
-// TODO
 export default function ScheduleReminders() {
+  useReminderSync();
   return <MemberListeners />;
 }

@@ -1,1 +1,3 @@
-export default [];
+import BlockedBusinessesScreen from '../../screens/following/BlockedBusinessesScreen';
+
+export default [{ name: 'BlockedBusinesses', component: BlockedBusinessesScreen }];

@@ -1,0 +1,66 @@
+import { isBusinessLive } from '../functions/shared/businesses';
+import { DAY_MS } from '../functions/shared/durations';
+import { UPCOMING_ITEM_DAYS } from '../functions/shared/limits';
+import { isOnClosedDate, isSoldOut, listSpecialOccurrences } from '../functions/shared/occurrences';
+import { isOverlapping } from '../functions/shared/timeWindows';
+import { summarizeMarker } from './map/markerText';
+
+// The keys are in display order.
+const SECTION_TITLES = {
+  live: 'Live now',
+  active: 'On now',
+  scheduled: 'Coming up',
+  muted: 'Nothing posted',
+  unavailable: 'Unavailable',
+};
+
+function listOccurrences(business, { timeWindow, timezone }) {
+  const { specials, events, popups } = business.upcomingItems;
+  const toOccurrence = (kind, item, { startMs, endMs }) => ({ kind, item, startMs, endMs });
+  return [
+    ...specials.flatMap((special) =>
+      listSpecialOccurrences(special, timeWindow, timezone)
+        .filter((interval) => !isSoldOut(special, interval, timezone))
+        .map((interval) => toOccurrence('special', special, interval)),
+    ),
+    ...events.map((event) => toOccurrence('event', event, event)),
+    ...popups.map((popup) => toOccurrence('popup', popup, popup)),
+  ]
+    .filter((occurrence) => isOverlapping(occurrence, timeWindow) && !isOnClosedDate(business, occurrence, timezone))
+    .sort((first, second) => first.startMs - second.startMs);
+}
+
+/** Returns the `{ state, occurrences }` of `business` as the map's markers have them, with at most one occurrence. */
+function getActivity(business, timeWindow, nowMs) {
+  if (isBusinessLive(business, nowMs)) return { state: 'live', occurrences: [] };
+  const [occurrence] = listOccurrences(business, { timeWindow, timezone: business.timezone });
+  if (!occurrence) return { state: 'muted', occurrences: [] };
+  return { state: occurrence.startMs <= nowMs ? 'active' : 'scheduled', occurrences: [occurrence] };
+}
+
+function buildFollowRow(follow, timeWindow, nowMs) {
+  const { id, business } = follow;
+  // An owner can still read their own hidden business.
+  if (!business || business.hidden)
+    return { key: id, type: 'follow', follow, state: 'unavailable', startMs: 0, name: '' };
+
+  const { state, occurrences } = getActivity(business, timeWindow, nowMs);
+  const { text, status } = summarizeMarker({ business, state, occurrences }, nowMs);
+  const startMs = state === 'scheduled' ? occurrences[0].startMs : 0;
+  return { key: id, type: 'follow', follow, state, startMs, name: business.name, text, status };
+}
+
+/**
+ * Turns follows with their `business` into 'section' and 'follow' rows: live businesses first, then
+ * those with something on, then by the start of their next item. Ties go by name.
+ */
+export function buildFollowingRows(follows, nowMs) {
+  const timeWindow = { startMs: nowMs, endMs: nowMs + UPCOMING_ITEM_DAYS * DAY_MS };
+  const followRows = follows
+    .map((follow) => buildFollowRow(follow, timeWindow, nowMs))
+    .sort((first, second) => first.startMs - second.startMs || first.name.localeCompare(second.name));
+  return Object.entries(SECTION_TITLES).flatMap(([state, title]) => {
+    const sectionRows = followRows.filter((row) => row.state === state);
+    return sectionRows.length === 0 ? [] : [{ key: state, type: 'section', title }, ...sectionRows];
+  });
+}
