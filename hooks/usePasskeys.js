@@ -1,8 +1,9 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { addPasskey, listPasskeys, removePasskey } from '../services/passkeyService';
 import { setHasPasskey } from '../stores/passkeyStore';
+import useFetchQuery from './useFetchQuery';
 import { useUserId } from './useSession';
 import useWrite from './useWrite';
 
@@ -12,16 +13,9 @@ export function useIsPasskeySupported() {
   return useDependencies().passkeys.isSupported();
 }
 
-/** Has the fields of a `useLiveQuery` result that QueryView reads. */
 export function usePasskeys() {
-  const { firebase } = useDependencies();
   const userId = useUserId();
-  const { data, isLoading, refetch } = useQuery({
-    queryKey: passkeyKeys.list(userId),
-    queryFn: () => listPasskeys(firebase),
-    enabled: userId !== null,
-  });
-  return { data, isLoading, retry: () => refetch() };
+  return useFetchQuery({ queryKey: passkeyKeys.list(userId), fetchData: listPasskeys, isEnabled: userId !== null });
 }
 
 /** The mutation's data is false when the user cancels. */

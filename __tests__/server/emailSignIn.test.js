@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { logger } from 'firebase-functions';
+import pMap from 'p-map';
 import { MINUTE_MS, SECOND_MS } from '../../functions/shared/durations';
 import { EMAIL_RATE_LIMIT } from '../../functions/src/signIn/emailSignIn';
+import { IP_RATE_LIMIT } from '../../functions/src/signIn/index';
 import { setUpServer } from '../support/server';
+import { getTokenUserId } from '../support/tokens';
 
 const { auth, callFunction, dependencies, findDocuments, readDocument, seed, sentMail } = setUpServer();
 
@@ -39,10 +42,6 @@ function advanceClock(durationMs) {
   dependencies.clock.setNowMs(dependencies.clock.getNowMs() + durationMs);
 }
 
-function getTokenUserId({ token }) {
-  return JSON.parse(Buffer.from(token.split('.')[1], 'base64url')).uid;
-}
-
 describe('requesting a code', () => {
   test('mails the code in the subject, the text part and the HTML part', async () => {
     const code = await requestCode();
@@ -73,6 +72,15 @@ describe('requesting a code', () => {
 
     await expect(requestCode()).rejects.toMatchObject({ code: 'resource-exhausted' });
     expect(sentMail).toHaveLength(EMAIL_RATE_LIMIT.maxCount);
+  });
+
+  test('is limited per IP address, after a whole room has asked', async () => {
+    dependencies.clock.setNowMs(Date.parse('2027-01-15T00:00Z'));
+    const requestFromBar = () =>
+      callFunction('requestSignInCode', { email: `${randomUUID()}@example.com` }, { clientAddress: '203.0.113.7' });
+    await pMap(Array(IP_RATE_LIMIT.maxCount).fill(), requestFromBar, { concurrency: 4 });
+
+    await expect(requestFromBar()).rejects.toMatchObject({ code: 'resource-exhausted' });
   });
 
   test.each(['', 'ana', 'ana@example', 'a@example.com, b@example.com', 'a@example.com\nBcc: b@example.com', 7])(

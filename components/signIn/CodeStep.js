@@ -4,7 +4,7 @@ import { SIGN_IN_CODE } from '../../functions/shared/schemas/signIn';
 import useCountdown from '../../hooks/useCountdown';
 import useIsOnline from '../../hooks/useIsOnline';
 import { useCodeSignIn, useRequestSignInCode } from '../../hooks/useSignIn';
-import { getErrorCode, getErrorMessage, isConnectionError } from '../../utils/errors';
+import { getErrorCode, getErrorMessage } from '../../utils/errors';
 import Button from '../ui/Button';
 import InlineError from '../ui/InlineError';
 import SubmitButton from '../ui/SubmitButton';
@@ -55,7 +55,7 @@ export default function CodeStep({ email, onChangeEmail, onSignedIn }) {
       />
       <SubmitButton
         mutation={signIn}
-        label={signIn.error && isConnectionError(signIn.error) ? 'Try again' : 'Sign in'}
+        label={signIn.isError && isComplete(code) ? 'Try again' : 'Sign in'}
         isDisabled={!isComplete(code)}
         onPress={() => submitCode(code)}
       />

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { codeRequestSchema } from '../../functions/shared/schemas/signIn';
 import { useRequestSignInCode } from '../../hooks/useSignIn';
-import { isConnectionError } from '../../utils/errors';
 import FormTextField from '../ui/FormTextField';
 import SubmitButton from '../ui/SubmitButton';
 
@@ -34,7 +33,7 @@ export default function EmailForm({ defaultEmail, isPrimary, onCodeSent }) {
         mutation={codeRequest}
         variant={isPrimary ? 'primary' : 'secondary'}
         icon="mail"
-        label={codeRequest.error && isConnectionError(codeRequest.error) ? 'Try again' : 'E-mail me a code'}
+        label={codeRequest.isError ? 'Try again' : 'E-mail me a code'}
         onPress={submitEmail}
       />
     </>
