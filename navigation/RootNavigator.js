@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
+import LiveAlerts from '../components/live/LiveAlerts';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { DialogProvider } from '../contexts/DialogContext';
 import { useTheme } from '../contexts/ThemeContext';
@@ -24,6 +25,15 @@ function getNavigationTheme({ colors, isDark }) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background, primary: colors.brand } };
 }
 
+function renderLayout({ children }) {
+  return (
+    <>
+      {children}
+      <LiveAlerts />
+    </>
+  );
+}
+
 function renderScreenLayout({ children }) {
   return <DialogProvider>{children}</DialogProvider>;
 }
@@ -42,7 +52,7 @@ export default function RootNavigator() {
       linking={createLinking(routes, config.webBaseUrl)}
     >
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} layout={renderLayout} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {routes.map(({ name, component, isSheet, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={isSheet ? SHEET_OPTIONS : options} />

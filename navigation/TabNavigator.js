@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import GoLiveTabButton from '../components/live/GoLiveTabButton';
-import LiveAlerts from '../components/live/LiveAlerts';
+import MemberListeners from '../components/MemberListeners';
 import ScheduleReminders from '../components/schedule/ScheduleReminders';
 import TabBar from '../components/ui/TabBar';
 import FollowingScreen from '../screens/following/FollowingScreen';
@@ -32,7 +32,7 @@ export default function TabNavigator() {
         <Tab.Screen name="Following" component={FollowingScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
-      <LiveAlerts />
+      <MemberListeners />
       <ScheduleReminders />
     </>
   );

@@ -1,1 +1,3 @@
-export default [];
+import GoLiveScreen from '../../screens/live/GoLiveScreen';
+
+export default [{ name: 'GoLive', component: GoLiveScreen, isSheet: true }];

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { LIVE_ICON } from '../../constants/categories';
+import { useNowMs } from '../../contexts/ClockContext';
+import { findActivePopup, isMobileBusiness } from '../../functions/shared/businesses';
+import { GO_LIVE } from '../../functions/shared/limits';
+import { broadcastFormSchema } from '../../functions/shared/schemas/live';
+import useEditorExit from '../../hooks/useEditorExit';
+import { useEndLive, useGoLive, useGoLiveStatus } from '../../hooks/useGoLive';
+import useIsOnline from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../utils/errors';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import EmptyState from '../ui/EmptyState';
+import InlineError from '../ui/InlineError';
+import Sheet from '../ui/Sheet';
+import SubmitButton from '../ui/SubmitButton';
+import AlertReachRow from './AlertReachRow';
+import BroadcastCountdown from './BroadcastCountdown';
+import BroadcastFields from './BroadcastFields';
+
+/** Returns EmptyState props that explain why `business` cannot go live now, or null if it can. */
+function findObstacle(business, { remainingUseCount }, nowMs, openImHere) {
+  if (business.hidden) {
+    return { icon: 'eye-off', title: 'This business is hidden', message: 'It can go live once it’s back on the map.' };
+  }
+  if (remainingUseCount === 0) {
+    return {
+      icon: 'moon',
+      title: 'That’s all for today',
+      message: `You’ve gone live ${GO_LIVE.maxUsesPerDay} times. You can again at 4 AM.`,
+    };
+  }
+  if (isMobileBusiness(business) && !findActivePopup(business, nowMs)) {
+    return {
+      icon: 'location',
+      title: 'Where are you set up?',
+      message: 'Put your pin on the map first, so people know where to find you.',
+      action: { label: 'I’m here', icon: 'navigate', variant: 'primary', onPress: openImHere },
+    };
+  }
+  return null;
+}
+
+/** `children` is shown above the form. */
+export default function GoLiveSheet({ business, children }) {
+  const navigation = useNavigation();
+  const nowMs = useNowMs();
+  const isOnline = useIsOnline();
+  const status = useGoLiveStatus(business);
+  const goLive = useGoLive(business);
+  const endLive = useEndLive(business);
+  const form = useForm({
+    resolver: zodResolver(broadcastFormSchema),
+    defaultValues: { message: '', durationMinutes: GO_LIVE.defaultDurationMinutes },
+  });
+  const isDirty = Boolean(form.formState.dirtyFields.message);
+  useEditorExit({ isDirty, isSaved: goLive.isSuccess || endLive.isSuccess });
+
+  const { isLive } = status;
+  const obstacle = findObstacle(business, status, nowMs, () =>
+    navigation.navigate('ImHere', { businessId: business.id }),
+  );
+  const usesLabel = (
+    <AppText variant="detail" color="textMuted">
+      {status.remainingUsesLabel}
+    </AppText>
+  );
+
+  return (
+    <Sheet title={isLive ? 'You’re live' : 'Go Live'} accessory={usesLabel} isDirty={isDirty}>
+      {children}
+      {isLive && <BroadcastCountdown business={business} />}
+      {obstacle ? (
+        <EmptyState isCompact {...obstacle} />
+      ) : (
+        <>
+          <BroadcastFields
+            form={form}
+            recentMessages={status.recentMessages}
+            fromMs={isLive ? business.liveUntilMs : nowMs}
+            timezone={business.timezone}
+            isExtension={isLive}
+          />
+          <AlertReachRow status={status} timezone={business.timezone} />
+          <SubmitButton
+            mutation={goLive}
+            variant="live"
+            icon={isLive ? 'add' : LIVE_ICON}
+            label={isLive ? 'Extend' : 'Go'}
+            onPress={form.handleSubmit((values) => goLive.mutate(values))}
+          />
+        </>
+      )}
+      <InlineError message={getErrorMessage(endLive.error)} />
+      {isLive && (
+        <Button
+          label="End"
+          icon="stop"
+          variant="secondary"
+          isLoading={endLive.isPending}
+          isDisabled={!isOnline}
+          onPress={() => endLive.mutate()}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { getServiceDate } from '../../../functions/shared/cityTime.js';
+import { MINUTE_MS } from '../../../functions/shared/durations.js';
+
+const MESSAGE = 'First sack of crawfish just hit the pot. Patio is open!';
+
+export async function captureGoLive({ open, seed, firestore, nowMs }) {
+  const city = await seed.addCity();
+  const owner = await seed.addUser(city);
+  const business = await seed.addBusiness(city, { owner });
+  const stats = firestore.doc(`businessStats/${business.id}`);
+  await stats.set({ followerCount: 214, recentMessages: ['Band starts in 10', 'Half-price wings'] });
+  const app = await open({ user: owner, preferences: { homeCityId: city.id } });
+
+  await app.press('Go Live');
+  await app.fill('Message', MESSAGE);
+  await app.capture('live-sheet');
+  await app.fill('Message', '');
+
+  await firestore
+    .doc(`businesses/${business.id}`)
+    .update({ liveUntil: new Date(nowMs + 85 * MINUTE_MS), liveMessage: MESSAGE });
+  await stats.update({
+    goLiveDate: getServiceDate(nowMs, city.timezone),
+    goLiveCount: 1,
+    lastAlertAt: new Date(nowMs - 35 * MINUTE_MS),
+  });
+  await app.waitForText('2 of 3 left today');
+  await app.capture('live-extend');
+
+  await stats.update({ goLiveCount: 3 });
+  await app.waitForText('That’s all for today');
+  await app.capture('live-limit');
+
+  await seed.addBusiness(city, { owner, name: 'Roux on Wheels', category: 'food_truck' });
+  await app.press('Roux on Wheels');
+  await app.waitForText('Where are you set up?');
+  await app.capture('live-truck');
+
+  await app.press('Close');
+  await app.navigate('Dashboard', { businessId: business.id });
+  await app.waitForText('0 of 3 left today');
+  await app.capture('live-dashboard');
+}
+
+export async function captureLiveBanner({ open, seed, firestore, nowMs }) {
+  const city = await seed.addCity();
+  const member = await seed.addUser(city);
+  const business = await seed.addBusiness(city);
+  await seed.addFollow(member, business);
+  const app = await open({ user: member, preferences: { homeCityId: city.id } });
+  await app.press('Following', 'tab');
+  await app.waitForText(business.name);
+  await app.press('Map', 'tab');
+
+  await firestore
+    .doc(`businesses/${business.id}`)
+    .update({ liveUntil: new Date(nowMs + 60 * MINUTE_MS), liveMessage: MESSAGE });
+  await app.waitForText('The Copper Pelican is live');
+  await app.capture('live-banner');
+}

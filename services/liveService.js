@@ -1,0 +1,39 @@
+import { collection, doc, query, where } from 'firebase/firestore';
+import { isBusinessLive } from '../functions/shared/businesses';
+import { subscribeToDocument, subscribeToQuery } from './listeners';
+import { callFunction } from './requests';
+
+export function goLive(firebase, { businessId, requestId, message, durationMinutes }) {
+  return callFunction(firebase, 'goLive', { businessId, requestId, message, durationMinutes });
+}
+
+export function endLive(firebase, businessId) {
+  return callFunction(firebase, 'endLive', { businessId });
+}
+
+export function subscribeToBusinessStats(firebase, businessId, observer) {
+  return subscribeToDocument(doc(firebase.firestore, 'businessStats', businessId), observer);
+}
+
+/** Calls `onStart` with each business of the city that goes live after the first snapshot. */
+export function subscribeToBroadcastStarts(firebase, { cityId, clock }, onStart) {
+  const liveBusinesses = query(
+    collection(firebase.firestore, 'businesses'),
+    where('cityId', '==', cityId),
+    where('hidden', '==', false),
+    where('liveUntil', '>', new Date(clock.getNowMs())),
+  );
+  let previousBusinesses = null;
+
+  function onData(businesses) {
+    const selectLive = (list) => list.filter((business) => isBusinessLive(business, clock.getNowMs()));
+    const alreadyLiveIds = new Set(selectLive(previousBusinesses ?? businesses).map(({ id }) => id));
+    previousBusinesses = businesses;
+    selectLive(businesses)
+      .filter(({ id }) => !alreadyLiveIds.has(id))
+      .forEach(onStart);
+  }
+
+  // The listener restarts by itself, and a missed banner needs no message.
+  return subscribeToQuery(liveBusinesses, { onData, onError() {} });
+}
