@@ -1,0 +1,29 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../ui/AppText';
+import InlineError from '../ui/InlineError';
+
+/** Two fields side by side, with one `error` or `hint` across their full width. */
+export default function FieldPair({ hint, error, children }) {
+  return (
+    <View style={styles.pair}>
+      <View style={styles.row}>
+        {Children.map(children, (field) => (
+          <View style={styles.column}>{field}</View>
+        ))}
+      </View>
+      <InlineError message={error} />
+      {!error && Boolean(hint) && (
+        <AppText variant="detail" color="textMuted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { gap: 6 },
+  row: { flexDirection: 'row', gap: 10 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+});

@@ -1,0 +1,90 @@
+import { useEffect, useState } from 'react';
+import { useNowMs } from '../../contexts/ClockContext';
+import { formatTime } from '../../functions/shared/formatting';
+import { createCurrentPopupSchema } from '../../functions/shared/schemas/items';
+import useEditorExit from '../../hooks/useEditorExit';
+import { useLocateUser } from '../../hooks/useGeocoding';
+import useItemForm from '../../hooks/useItemForm';
+import { useSaveCurrentPopup } from '../../hooks/useItemWrites';
+import useLocationSuggestions from '../../hooks/useLocationSuggestions';
+import { DEFAULT_POPUP_HOURS, findMovablePopup, getCurrentPopupEndMs } from '../../utils/popupForm';
+import AppText from '../ui/AppText';
+import Field from '../ui/Field';
+import SegmentedControl from '../ui/SegmentedControl';
+import Sheet from '../ui/Sheet';
+import SubmitButton from '../ui/SubmitButton';
+import LocationFields from './LocationFields';
+
+const DURATION_OPTIONS = [1, 2, 3, 4, 6].map((hours) => ({ value: hours, label: `${hours} hr` }));
+
+const DEFAULT_VALUES = { location: null, customLabel: '', durationHours: DEFAULT_POPUP_HOURS };
+
+/** Says why the device's position is not filled in, given the settled `locateMutation`. */
+function explainMissingPosition({ isError, data: position }, city) {
+  if (isError) return 'We couldn’t find you. Choose your spot instead.';
+  return position
+    ? `You seem to be outside ${city.name}. Choose your spot instead.`
+    : 'Location is off for Flambeau. Choose your spot instead.';
+}
+
+/** Starts a popup at the device's position, or moves the active one of `popups` there. */
+export default function ImHereForm({ business, city, popups }) {
+  const nowMs = useNowMs();
+  // Read once: the listener shows a new popup before the server has accepted it.
+  const [activePopup] = useState(() => findMovablePopup(popups, nowMs));
+  const locateMutation = useLocateUser();
+  const { mutate: locateUser } = locateMutation;
+  const { deviceLocation, recentLocations } = useLocationSuggestions(business.id, city, locateMutation.data);
+  const saveMutation = useSaveCurrentPopup(business, activePopup);
+  const form = useItemForm(createCurrentPopupSchema({ deviceLocation }), DEFAULT_VALUES);
+  const { values, changeValues } = form;
+  const hasTypedText = values.customLabel.trim() !== '';
+  const hasLocation = Boolean(values.location ?? deviceLocation);
+  const isLocating = !hasLocation && (locateMutation.isIdle || locateMutation.isPending);
+  const endMs = activePopup?.endMs ?? getCurrentPopupEndMs(nowMs, values.durationHours);
+  const endTime = formatTime(endMs, business.timezone);
+
+  useEffect(() => locateUser(), [locateUser]);
+  useEditorExit({ isDirty: hasTypedText, isSaved: saveMutation.isSuccess });
+
+  return (
+    <Sheet
+      title={activePopup ? 'I’ve moved' : 'I’m here'}
+      subtitle={activePopup ? `From ${activePopup.label}. You stay on the map until ${endTime}.` : business.name}
+      isDirty={hasTypedText}
+    >
+      <LocationFields
+        form={form}
+        city={city}
+        deviceLocation={deviceLocation}
+        recentLocations={recentLocations.filter(({ label }) => label !== activePopup?.label)}
+        isLocating={isLocating}
+        hint={!hasLocation && !isLocating && explainMissingPosition(locateMutation, city)}
+      />
+      {!activePopup && (
+        <Field
+          label="How long"
+          accessory={
+            <AppText variant="detail" color="textMuted">
+              Until {endTime}
+            </AppText>
+          }
+        >
+          <SegmentedControl
+            label="How long"
+            options={DURATION_OPTIONS}
+            value={values.durationHours}
+            onChange={(durationHours) => changeValues({ durationHours })}
+          />
+        </Field>
+      )}
+      <SubmitButton
+        mutation={saveMutation}
+        icon="navigate"
+        label={activePopup ? 'Move my pin' : 'Put me on the map'}
+        isDisabled={isLocating}
+        onPress={form.handleSubmit((validValues) => saveMutation.mutate(validValues))}
+      />
+    </Sheet>
+  );
+}

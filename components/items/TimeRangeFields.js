@@ -1,0 +1,18 @@
+import DateTimeField from '../ui/DateTimeField';
+import FieldPair from './FieldPair';
+
+/** The `start` and `end` times of a special or a popup. An earlier end is on the next day. */
+export default function TimeRangeFields({ form, hint }) {
+  const { values, errors, changeValues } = form;
+  return (
+    <FieldPair error={errors.end} hint={values.end < values.start ? 'Ends the next day' : hint}>
+      <DateTimeField
+        mode="time"
+        label="Start time"
+        value={values.start}
+        onChange={(start) => changeValues({ start })}
+      />
+      <DateTimeField mode="time" label="End time" value={values.end} onChange={(end) => changeValues({ end })} />
+    </FieldPair>
+  );
+}
