@@ -3,6 +3,7 @@ import { formatDate, getServiceDate } from '../functions/shared/cityTime';
 import { describeBusiness, describeEvent, getEventHeadline } from '../functions/shared/descriptions';
 import { formatCover, formatTimeRange, joinDetails } from '../functions/shared/formatting';
 import { getBusinessLink, getEventLink } from '../functions/shared/links';
+import { getEventLocation } from './businessLocation';
 
 // Android ignores Share's `url`, so the link is part of the message on both platforms.
 function shareParagraphs(paragraphs) {
@@ -21,7 +22,7 @@ export function shareEvent({ event, business, webBaseUrl }) {
     [
       getEventHeadline(event, business.name),
       describeEvent(event, business.timezone),
-      event.locationLabel ?? business.address,
+      getEventLocation(event, business)?.label,
       getEventLink(webBaseUrl, event.id),
     ],
   ]);

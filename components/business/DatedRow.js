@@ -11,10 +11,10 @@ import Touchable from '../ui/Touchable';
 const MAX_DAYS_WITHOUT_MONTH = 13;
 
 /**
- * The card of an event or a popup. `details` follow its times. `accessory` is a sibling of the
+ * The card of an event or a popup. `details` follow its times, and `notice` is a warning under them. `accessory` is a sibling of the
  * pressable area, so that a screen reader reaches it separately.
  */
-export default function DatedRow({ occurrence, timezone, title, details, status, accessory, onPress }) {
+export default function DatedRow({ occurrence, timezone, title, details, status, notice, accessory, onPress }) {
   const nowMs = useNowMs();
   const date = getCalendarDate(occurrence.startMs, timezone);
   const isDistant = countDaysBetween(getCalendarDate(nowMs, timezone), date) > MAX_DAYS_WITHOUT_MONTH;
@@ -39,6 +39,11 @@ export default function DatedRow({ occurrence, timezone, title, details, status,
           {status && (
             <AppText variant="status" color={status.color}>
               {status.label}
+            </AppText>
+          )}
+          {Boolean(notice) && (
+            <AppText variant="status" color="error">
+              {notice}
             </AppText>
           )}
         </View>

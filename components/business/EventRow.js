@@ -3,7 +3,7 @@ import { formatCover } from '../../functions/shared/formatting';
 import { getEventStatus } from '../../utils/itemStatus';
 import DatedRow from './DatedRow';
 
-/** Remaining props (`accessory`, `onPress`) go to DatedRow. */
+/** Remaining props (`notice`, `accessory`, `onPress`) go to DatedRow. */
 export default function EventRow({ event, business, ...rowProps }) {
   const nowMs = useNowMs();
   const status = getEventStatus(event, business, nowMs);

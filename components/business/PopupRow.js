@@ -3,7 +3,7 @@ import { getClosureException } from '../../utils/itemStatus';
 import { getPopupStatus } from '../../utils/statusLabels';
 import DatedRow from './DatedRow';
 
-/** Remaining props (`accessory`, `onPress`) go to DatedRow. */
+/** Remaining props (`notice`, `accessory`, `onPress`) go to DatedRow. */
 export default function PopupRow({ popup, business, ...rowProps }) {
   const nowMs = useNowMs();
   const activeStatus = popup.startMs <= nowMs ? getPopupStatus(popup, nowMs, business.timezone) : null;

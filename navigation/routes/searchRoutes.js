@@ -1,1 +1,3 @@
-export default [];
+import SearchScreen from '../../screens/search/SearchScreen';
+
+export default [{ name: 'Search', component: SearchScreen, options: { animation: 'fade' } }];

@@ -1,0 +1,62 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { CATEGORY_STYLES } from '../../constants/categories';
+import { darkColors } from '../../constants/colors';
+import { RADIUS, SCREEN_PADDING } from '../../constants/layout';
+import AppText from '../ui/AppText';
+import Gradient from '../ui/Gradient';
+import Icon from '../ui/Icon';
+import Photo from '../ui/Photo';
+
+const HEIGHT_RATIO = { withPhoto: 0.38, withoutPhoto: 0.3 };
+const STRAIGHT_DOWN = { x: 0, y: 1 };
+const { background: SHADE } = darkColors;
+
+/**
+ * A photo, or the category's gradient and icon, under `title` and `children`. It is dark in both
+ * themes, and `topInset` keeps its text below the screen's buttons.
+ */
+export default function CoverHero({ category, icon, photoPath, title, topInset, onLayout, children }) {
+  const { height } = useWindowDimensions();
+  const categoryStyle = CATEGORY_STYLES[category];
+  const minHeight = height * (photoPath ? HEIGHT_RATIO.withPhoto : HEIGHT_RATIO.withoutPhoto);
+
+  return (
+    <Gradient
+      colors={[categoryStyle.color, categoryStyle.gradientEnd]}
+      onLayout={onLayout}
+      style={[styles.hero, { minHeight, paddingTop: topInset }]}
+    >
+      <Icon name={icon ?? categoryStyle.icon} size={170} color="translucent" style={styles.watermark} />
+      {photoPath && <Photo path={photoPath} style={StyleSheet.absoluteFill} />}
+      <Gradient
+        colors={[`${SHADE}80`, `${SHADE}00`]}
+        end={STRAIGHT_DOWN}
+        style={[styles.topShade, { height: topInset }]}
+      />
+      <Gradient
+        colors={[`${SHADE}00`, `${SHADE}B3`, `${SHADE}F2`]}
+        locations={[0, 0.45, 1]}
+        end={STRAIGHT_DOWN}
+        style={styles.text}
+      >
+        <AppText role="heading" variant="title" color="onBrand">
+          {title}
+        </AppText>
+        <View style={styles.details}>{children}</View>
+      </Gradient>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'flex-end',
+    borderBottomLeftRadius: RADIUS.sheet,
+    borderBottomRightRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
+  watermark: { position: 'absolute', right: 20, bottom: 24, transform: [{ rotate: '-12deg' }] },
+  topShade: { position: 'absolute', top: 0, left: 0, right: 0 },
+  text: { marginTop: -40, paddingTop: 56, paddingBottom: 16, paddingHorizontal: SCREEN_PADDING + 4, gap: 4 },
+  details: { gap: 4 },
+});

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import AppText from '../ui/AppText';
+import FocusedStatusBar from '../ui/FocusedStatusBar';
+import Gradient from '../ui/Gradient';
+import IconButton from '../ui/IconButton';
+import CoverHero from './CoverHero';
+
+const BAR_PADDING = 6;
+const BAR_FADE_DISTANCE = 48;
+
+// The distance from the top of the hero's title to the hero's lower edge, at the default text size.
+const HERO_TEXT_HEIGHT = 104;
+
+/**
+ * The frame of the business and event pages: a CoverHero with `heroDetails`, under Back and Share
+ * buttons that gain a title bar as the hero scrolls away. Remaining props go to CoverHero.
+ */
+export default function CoverScreen({ heroDetails, onShare, footer, children, ...heroProps }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [heroHeight, setHeroHeight] = useState(0);
+  const barHeight = insets.top + MIN_TOUCH_SIZE + 2 * BAR_PADDING;
+  const fadeEndOffset = Math.max(BAR_FADE_DISTANCE, heroHeight - barHeight - HERO_TEXT_HEIGHT + BAR_FADE_DISTANCE);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollOffset.set(contentOffset.y));
+  const barStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), [fadeEndOffset - BAR_FADE_DISTANCE, fadeEndOffset], [0, 1], 'clamp'),
+  }));
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar />
+      <View style={[styles.bar, { height: barHeight }]}>
+        <Animated.View aria-hidden style={[styles.barBackground, barStyle]}>
+          <Gradient colors={colors.brandGradient} style={[styles.barTitle, { paddingTop: insets.top }]}>
+            <AppText
+              variant="rowTitle"
+              color="onBrand"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
+              {heroProps.title}
+            </AppText>
+          </Gradient>
+        </Animated.View>
+        <IconButton variant="overPhoto" icon="chevron-back" label="Back" onPress={navigation.goBack} />
+        {onShare && <IconButton variant="overPhoto" icon="share-outline" label="Share" onPress={onShare} />}
+      </View>
+      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+        {/* Fills the gap under the light status bar when iOS overscrolls. */}
+        <View style={[styles.overscroll, { backgroundColor: colors.brand }]} />
+        <CoverHero
+          topInset={barHeight}
+          onLayout={({ nativeEvent }) => setHeroHeight(nativeEvent.layout.height)}
+          {...heroProps}
+        >
+          {heroDetails}
+        </CoverHero>
+        <View style={[styles.content, { paddingBottom: 24 + (footer ? 0 : insets.bottom) }]}>{children}</View>
+      </Animated.ScrollView>
+      {footer && (
+        <View
+          style={[
+            styles.footer,
+            { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom + 12 },
+          ]}
+        >
+          {footer}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: BAR_PADDING,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  barBackground: { position: 'absolute', inset: 0 },
+  barTitle: { flex: 1, paddingHorizontal: 72, alignItems: 'center', justifyContent: 'center' },
+  overscroll: { position: 'absolute', top: -1000, left: 0, right: 0, height: 1000 },
+  content: { padding: SCREEN_PADDING, gap: 20 },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12, borderTopWidth: 1 },
+});

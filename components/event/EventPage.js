@@ -1,0 +1,80 @@
+import { EVENT_TYPE_ICONS } from '../../constants/categories';
+import { useNowMs } from '../../contexts/ClockContext';
+import { joinDetails } from '../../functions/shared/formatting';
+import { EVENT_TYPE_LABELS } from '../../functions/shared/labels';
+import useExternalActions from '../../hooks/useExternalActions';
+import { useReport } from '../../hooks/useReport';
+import { useIsEventSaved } from '../../hooks/useSavedEvents';
+import { getEventLocation } from '../../utils/businessLocation';
+import { getEventStatus } from '../../utils/itemStatus';
+import ActionPair from '../business/ActionPair';
+import CoverScreen from '../business/CoverScreen';
+import HeroStatus from '../business/HeroStatus';
+import HiddenBanner from '../business/HiddenBanner';
+import EventPlanningRows from '../schedule/EventPlanningRows';
+import SaveButton from '../schedule/SaveButton';
+import AppText from '../ui/AppText';
+import Banner from '../ui/Banner';
+import Card from '../ui/Card';
+import ListRow from '../ui/ListRow';
+import Section from '../ui/Section';
+import EventFactsCard from './EventFactsCard';
+import OtherDatesSection from './OtherDatesSection';
+
+export default function EventPage({ event, business, isShowingSavedData }) {
+  const nowMs = useNowMs();
+  const openReport = useReport();
+  const isSaved = useIsEventSaved(event.id);
+  const { shareEvent } = useExternalActions();
+  const location = getEventLocation(event, business);
+  const isCancelled = event.status === 'cancelled';
+  const isAttendable = !isCancelled && !event.hidden && event.endMs > nowMs;
+
+  const heroDetails = (
+    <>
+      <AppText color="onBrandMuted">{joinDetails(EVENT_TYPE_LABELS[event.type], business.name)}</AppText>
+      <HeroStatus status={getEventStatus(event, business, nowMs)} />
+    </>
+  );
+  // A member can still remove an event that nobody can attend.
+  const footer = (isAttendable || isSaved) && (
+    <ActionPair position={isAttendable ? location : null} label={business.name}>
+      <SaveButton event={event} business={business} />
+    </ActionPair>
+  );
+
+  return (
+    <CoverScreen
+      title={event.title}
+      category={business.category}
+      icon={EVENT_TYPE_ICONS[event.type]}
+      photoPath={event.photoUrl ?? business.photoUrls[0]}
+      heroDetails={heroDetails}
+      onShare={event.hidden ? undefined : () => shareEvent(event, business)}
+      footer={footer}
+    >
+      {isShowingSavedData && <Banner icon="cloud-offline" title="Showing saved data" />}
+      <HiddenBanner content={event} />
+      {isCancelled && <Banner icon="close-circle" color="error" title="This event was cancelled" />}
+      <EventFactsCard event={event} business={business} location={location} />
+      {event.description !== '' && (
+        <Section title="About">
+          <AppText selectable variant="paragraph">
+            {event.description}
+          </AppText>
+        </Section>
+      )}
+      <EventPlanningRows event={event} business={business} />
+      {Boolean(event.seriesId) && <OtherDatesSection event={event} business={business} />}
+      <Card isList>
+        <ListRow
+          icon="flag"
+          title="Report this event"
+          aria-label="Report this event"
+          subtitle="Wrong details, or it isn’t happening"
+          onPress={() => openReport({ businessId: business.id, targetType: 'event', targetId: event.id })}
+        />
+      </Card>
+    </CoverScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { searchListings } from '../../shared/search.js';
+import { groupBySeries } from '../../shared/series.js';
+
+const MAX_EVENT_COUNT = 10;
+
+// The second takes over when the first ends while the results are on screen.
+const OCCURRENCE_COUNT = 2;
+
+const BUSINESS_FIELDS = [
+  'id',
+  'name',
+  'category',
+  'tags',
+  'address',
+  'neighborhood',
+  'lat',
+  'lng',
+  'timezone',
+  'hours',
+  'closedDates',
+  'claimed',
+  'liveUntilMs',
+];
+
+/** Reduces a result to what its rows show, since it may travel over a weak connection. */
+function trimResult({ business, events, ...result }, nowMs) {
+  const selectUnfinished = (items) => items.filter(({ endMs }) => endMs > nowMs);
+  return {
+    ...result,
+    business: {
+      ...Object.fromEntries(BUSINESS_FIELDS.map((field) => [field, business[field] ?? null])),
+      photoUrls: business.photoUrls.slice(0, 1),
+      upcomingItems: { popups: selectUnfinished(business.upcomingItems.popups).slice(0, OCCURRENCE_COUNT) },
+    },
+    events: groupBySeries(selectUnfinished(events))
+      .flatMap((series) => series.slice(0, OCCURRENCE_COUNT))
+      .slice(0, MAX_EVENT_COUNT),
+  };
+}
+
+export function searchCity(searchIndex, query, nowMs) {
+  const { results, isTruncated } = searchListings(searchIndex, query);
+  return { results: results.map((result) => trimResult(result, nowMs)), isTruncated };
+}
