@@ -1,0 +1,58 @@
+export const COFFEE_SHOPS = [
+  {
+    name: 'Marlowe Coffee',
+    address: '3341 Royal St',
+    tags: ['espresso', 'wifi', 'pastries'],
+    hours: 'Mo-Su 07:00-15:00',
+    photos: ['coffee', 'beignets'],
+    menus: ['coffee'],
+    specials: [{ title: 'Morning pair', deal: '$6 latte and a croissant', when: 'Mo-Su 07:00-10:00' }],
+  },
+  {
+    name: 'Sugar Drift Beignets',
+    address: '821 Chartres St',
+    tags: ['beignets', 'café au lait'],
+    hours: 'Mo-Su 05:00-14:00',
+    photos: ['beignets', 'coffee'],
+    menus: ['coffee'],
+    broadcast: { when: 'Mo-Su 06:00-11:00', message: 'Hot batch coming out now, and there’s no line.' },
+    specials: [{ title: 'First batch', deal: '$5 for three beignets and a café au lait', when: 'Mo-Su 05:00-11:00' }],
+  },
+  {
+    name: 'Chicory & Chapter',
+    address: '631 Dumaine St',
+    tags: ['books', 'chicory coffee', 'quiet'],
+    hours: 'Mo-Su 06:00-21:00',
+    photos: ['coffee', 'balcony'],
+    broadcast: { when: 'Mo-Su 06:00-17:00', message: 'Free tastes of our new chicory roast in the courtyard.' },
+    specials: [
+      { title: 'Bring your own mug', deal: '$2 drip coffee', when: 'Mo-Su 06:00-11:00' },
+      { title: 'Afternoon lift', deal: 'Half-price cold brew', when: 'Mo-Su 14:00-17:00' },
+    ],
+    events: [
+      {
+        title: 'Poetry open mic',
+        type: 'other',
+        when: 'Th 19:00-21:00',
+        description: 'Five minutes each. The sign-up sheet goes out half an hour before.',
+      },
+    ],
+  },
+  {
+    name: 'Trolley Pole Roasters',
+    address: '741 St Charles Ave',
+    tags: ['roastery', 'pour over'],
+    hours: 'Mo-Fr 06:30-17:00; Sa,Su 08:00-15:00',
+    photos: ['streetcar', 'coffee'],
+    specials: [{ title: 'Commuter cup', deal: '$3 cortados', when: 'Mo-Fr 06:30-09:30' }],
+  },
+  {
+    name: 'Little Egret Espresso',
+    address: '1321 Governor Nicholls St',
+    tags: ['espresso', 'porch'],
+    hours: 'Mo-Su 07:00-14:00',
+    photos: ['coffee'],
+    events: [{ title: 'Porch guitar', type: 'live_music', when: 'Su 09:00-11:00' }],
+  },
+  { name: 'Foghorn Coffee Window', address: '221 Delaronde St', isUnclaimed: true, hours: 'Mo-Fr 06:00-12:00' },
+];

@@ -1,0 +1,107 @@
+export const VENUES = [
+  {
+    name: 'Blue Heron Room',
+    address: '621 Frenchmen St',
+    tags: ['brass', 'jazz', 'dancing'],
+    hours: 'Mo-Su 17:00-02:00',
+    photos: ['trumpet', 'piano', 'microphone'],
+    broadcast: { when: 'Mo-Su 17:00-00:00', message: 'The horns are warming up and there’s room down front.' },
+    events: [
+      {
+        title: 'Brass band',
+        type: 'live_music',
+        when: 'Fr 18:00-20:00',
+        photo: 'trumpet',
+        description: 'The eight-piece Levee Break Brass opens the weekend. No seats, no cover, and a tip bucket.',
+      },
+      { title: 'Late funk set', type: 'live_music', when: 'Fr,Sa 22:00-01:30', cover: 15 },
+      { title: 'Swing night', type: 'live_music', when: 'Mo,We 19:00-23:00', cover: 5 },
+    ],
+  },
+  {
+    name: 'The Ivory Attic',
+    address: '821 St Peter St',
+    tags: ['piano', 'jazz', 'listening room'],
+    hours: 'Mo-Su 16:00-00:00',
+    photos: ['piano', 'tumbler'],
+    events: [
+      { title: 'Stride piano hour', type: 'live_music', when: 'Tu,Fr 17:30-19:30' },
+      { title: 'Trad jazz quartet', type: 'live_music', when: 'Th,Sa,Su 20:00-23:00', cover: 20 },
+    ],
+  },
+  {
+    name: 'Laughing Gull Comedy Loft',
+    address: '1241 Decatur St',
+    tags: ['stand-up', 'improv'],
+    hours: 'We-Su 18:00-00:00',
+    photos: ['microphone'],
+    events: [
+      { title: 'Stand-up showcase', type: 'comedy', when: 'Fr,Sa 20:00-21:30', cover: 12 },
+      { title: 'New jokes night', type: 'comedy', when: 'We 20:00-22:00' },
+    ],
+  },
+  {
+    name: 'Pumping Station No. 0',
+    address: '2321 St Claude Ave',
+    tags: ['dancing', 'bounce', 'house'],
+    hours: 'Th-Su 21:00-05:00',
+    photos: ['record'],
+    events: [
+      { title: 'Bounce night', type: 'dj', when: 'Fr 22:00-04:00', cover: 10 },
+      { title: 'House until sunrise', type: 'dj', when: 'Sa 23:00-05:00', cover: 15 },
+    ],
+  },
+  {
+    name: 'Sousaphone Social Club',
+    address: '1421 Dumaine St',
+    tags: ['brass', 'second line'],
+    hours: 'Tu-Su 17:00-01:00',
+    photos: ['trumpet'],
+    events: [
+      { title: 'Tuesday brass jam', type: 'live_music', when: 'Tu 20:00-23:30', cover: 10 },
+      {
+        title: 'Gumbo and brass festival',
+        type: 'festival',
+        when: 'Sa 11:00-19:00',
+        weekCount: 1,
+        photo: 'gumbo',
+        location: { label: 'Armstrong Park', address: '761 Treme St' },
+        description: 'Twelve kitchens, six bands and one trophy. Bring a chair. Tasting cups are $4.',
+      },
+    ],
+  },
+  {
+    name: 'The Paper Lantern Theater',
+    address: '541 Julia St',
+    tags: ['cabaret', 'comedy', 'film'],
+    hours: 'Th-Su 18:00-00:00',
+    photos: ['microphone', 'piano'],
+    events: [
+      { title: 'Improv cage match', type: 'comedy', when: 'Th 20:00-22:00', cover: 8 },
+      { title: 'Sunday sing-along', type: 'karaoke', when: 'Su 19:00-23:00' },
+    ],
+  },
+  {
+    name: 'B-Side Basement',
+    address: '341 Bourbon St',
+    tags: ['vinyl', 'soul', 'dancing'],
+    hours: 'Mo-Su 18:00-03:00',
+    photos: ['record', 'tumbler'],
+    events: [
+      { title: 'Soul on vinyl', type: 'dj', when: 'Fr 18:00-22:00' },
+      { title: 'Bring your own record', type: 'dj', when: 'Mo 20:00-01:00' },
+    ],
+  },
+  {
+    name: 'The Washboard Parlor',
+    address: '1031 Chartres St',
+    tags: ['zydeco', 'blues', 'dancing'],
+    hours: 'We-Su 13:00-01:00',
+    photos: ['piano', 'balcony'],
+    events: [
+      { title: 'Afternoon blues', type: 'live_music', when: 'Sa,Su 14:00-17:00' },
+      { title: 'Zydeco dance', type: 'live_music', when: 'Fr 20:30-00:00', cover: 10 },
+    ],
+  },
+  { name: 'Old Ropewalk Hall', address: '1521 Constance St', isUnclaimed: true },
+];
