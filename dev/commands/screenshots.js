@@ -1,14 +1,12 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { seedDemoCity } from '../demo/seedDemoCity.js';
-import { connectAdmin } from '../emulators/admin.js';
 import { launchBrowser } from '../screenshots/browser.js';
 import { DEVICES } from '../screenshots/previewPage.js';
 import { OUTPUT_DIRECTORY, runScenario } from '../screenshots/runScenario.js';
 import { getScreenshotTimeMs } from '../screenshots/screenshotTime.js';
-import { startBackend } from './backend.js';
 import { startExpoServer } from './expoServers.js';
 import { UsageError, addCleanup, runCommand } from './processes.js';
+import { startSeededBackend } from './seededBackend.js';
 
 const SCENARIO_DIRECTORY = new URL('../screenshots/scenarios/', import.meta.url);
 
@@ -35,10 +33,7 @@ await runCommand(async () => {
   const nowMs = getScreenshotTimeMs();
   const browser = await launchBrowser();
   addCleanup(() => browser.close());
-  if (!values.attach) {
-    await Promise.all([startBackend(), startExpoServer('preview')]);
-    await seedDemoCity(connectAdmin(), { nowMs });
-  }
+  if (!values.attach) await Promise.all([startSeededBackend({ nowMs }), startExpoServer('preview')]);
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 
   let failureCount = 0;
