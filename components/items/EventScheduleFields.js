@@ -39,7 +39,13 @@ export default function EventScheduleFields({ form, minDate, timezone }) {
       </FieldPair>
       <FieldPair error={errors.endTime} hint={durationMinutes > 0 && `Lasts ${formatDuration(durationMinutes)}`}>
         <DateTimeField mode="date" label="End date" value={values.endDate} minDate={minDate} onChange={changeEndDate} />
-        <DateTimeField mode="time" label="End time" value={values.endTime} onChange={changeEndTime} />
+        <DateTimeField
+          mode="time"
+          label="End time"
+          hasError={Boolean(errors.endTime)}
+          value={values.endTime}
+          onChange={changeEndTime}
+        />
       </FieldPair>
     </>
   );

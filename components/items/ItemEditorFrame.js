@@ -23,7 +23,7 @@ export default function ItemEditorFrame({
   useEditorExit({ isDirty: form.isDirty, isSaved: saveMutation.isSuccess || deleteMutation.isSuccess });
 
   // The field with the error can be out of view.
-  const errorSummary = Object.keys(form.errors).length > 0 && 'Check the marked fields above';
+  const errorSummary = Object.keys(form.errors).length > 0 && 'Check the marked fields';
   const footer = (
     <>
       <InlineError message={errorSummary} />

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useNowMs } from '../../contexts/ClockContext';
 import { getCalendarDate } from '../../functions/shared/cityTime';
 import { MAX_TEXT_LENGTH } from '../../functions/shared/limits';
@@ -62,6 +63,7 @@ export default function SpecialForm({ editor }) {
         placeholder="$1 oysters, $4 local drafts"
         characterLimit={MAX_TEXT_LENGTH.deal}
         multiline
+        inputStyle={styles.deal}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
@@ -80,3 +82,7 @@ export default function SpecialForm({ editor }) {
     </ItemEditorFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  deal: { minHeight: 68 },
+});

@@ -12,7 +12,13 @@ export default function TimeRangeFields({ form, hint }) {
         value={values.start}
         onChange={(start) => changeValues({ start })}
       />
-      <DateTimeField mode="time" label="End time" value={values.end} onChange={(end) => changeValues({ end })} />
+      <DateTimeField
+        mode="time"
+        label="End time"
+        hasError={Boolean(errors.end)}
+        value={values.end}
+        onChange={(end) => changeValues({ end })}
+      />
     </FieldPair>
   );
 }
