@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { useNowMs } from '../../contexts/ClockContext';
+import { getServiceDate } from '../../functions/shared/cityTime';
+import { useSetClosedDate } from '../../hooks/useBusinessWrites';
+import useIsOnline from '../../hooks/useIsOnline';
+import useToast from '../../hooks/useToast';
+import Card from '../ui/Card';
+import SwitchRow from '../ui/SwitchRow';
+import WriteStatus from '../ui/WriteStatus';
+
+export default function ClosedTodayCard({ business }) {
+  const nowMs = useNowMs();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const { mutate, error } = useSetClosedDate(business);
+  const today = getServiceDate(nowMs, business.timezone);
+  const isClosedToday = business.closedDates.includes(today);
+
+  function setClosedToday(isClosed) {
+    const undoClosure = () => mutate({ date: today, isClosed: false });
+    const offerUndo = () => showToast('Marked closed for today', { actionLabel: 'Undo', onAction: undoClosure });
+    mutate({ date: today, isClosed }, { onSuccess: isClosed ? offerUndo : undefined });
+  }
+
+  return (
+    <Card isList>
+      <SwitchRow
+        icon="moon"
+        iconColor={isClosedToday ? 'error' : 'link'}
+        title="Closed today"
+        subtitle={isClosedToday ? 'Back to your usual hours tomorrow' : 'Takes you off the map for the day'}
+        value={isClosedToday}
+        isDisabled={!isOnline}
+        onChange={setClosedToday}
+      />
+      <WriteStatus error={error} style={styles.status} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { marginBottom: 8 },
+});

@@ -1,0 +1,62 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useDependencies } from '../contexts/DependenciesContext';
+import {
+  acceptInvitation,
+  cancelInvitation,
+  createInvitation,
+  fetchOwners,
+  removeOwner,
+} from '../services/ownerService';
+import { playSuccessHaptic } from '../utils/haptics';
+import { useUserId } from './useSession';
+import useWrite from './useWrite';
+
+const ownerKeys = {
+  all: (userId) => ['owners', userId],
+  list: (userId, { id, ownerIds }) => ['owners', userId, id, ownerIds],
+};
+
+/** Loads the owners and invitations, again whenever `business.ownerIds` changes. The result fits QueryView. */
+export function useOwners(business) {
+  const { firebase } = useDependencies();
+  const { data, isFetching, refetch } = useQuery({
+    queryKey: ownerKeys.list(useUserId(), business),
+    queryFn: () => fetchOwners(firebase, business.id),
+    placeholderData: (previousData) => previousData,
+  });
+  return { data, isLoading: isFetching, retry: () => refetch() };
+}
+
+function useOwnersRefresh() {
+  const queryClient = useQueryClient();
+  const userId = useUserId();
+  return () => queryClient.invalidateQueries({ queryKey: ownerKeys.all(userId) });
+}
+
+export function useCreateInvitation(businessId) {
+  const { createId } = useDependencies();
+  const refreshOwners = useOwnersRefresh();
+  // Stays the same until a request succeeds, so that a retry creates no second invitation.
+  const [requestId, setRequestId] = useState(() => createId());
+  return useWrite((firebase) => createInvitation(firebase, { businessId, requestId }), {
+    async onSuccess() {
+      await refreshOwners();
+      setRequestId(createId());
+    },
+  });
+}
+
+export function useCancelInvitation(businessId) {
+  return useWrite((firebase, code) => cancelInvitation(firebase, { businessId, code }), {
+    onSuccess: useOwnersRefresh(),
+  });
+}
+
+export function useRemoveOwner(businessId, options) {
+  return useWrite((firebase, ownerId) => removeOwner(firebase, { businessId, ownerId }), options);
+}
+
+export function useAcceptInvitation() {
+  return useWrite(acceptInvitation, { onSuccess: playSuccessHaptic });
+}

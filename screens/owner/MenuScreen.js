@@ -1,0 +1,25 @@
+import OwnedBusinessGate from '../../components/owner/OwnedBusinessGate';
+import PhotoListEditor from '../../components/photos/PhotoListEditor';
+import Card from '../../components/ui/Card';
+import ListRow from '../../components/ui/ListRow';
+import { getMenuLink } from '../../functions/shared/photoLists';
+
+export default function MenuScreen({ navigation, route }) {
+  const { businessId } = route.params;
+  return (
+    <OwnedBusinessGate businessId={businessId} title="Menu">
+      {(business) => (
+        <PhotoListEditor business={business} purpose="menu">
+          <Card isList>
+            <ListRow
+              icon="link"
+              title="Menu PDF"
+              subtitle={getMenuLink(business) ?? 'Link to a menu that’s already online'}
+              onPress={() => navigation.navigate('MenuLinkEditor', { businessId })}
+            />
+          </Card>
+        </PhotoListEditor>
+      )}
+    </OwnedBusinessGate>
+  );
+}

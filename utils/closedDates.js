@@ -1,0 +1,19 @@
+import { getServiceDate } from '../functions/shared/cityTime';
+import { MAX_CLOSED_DATE_COUNT } from '../functions/shared/limits';
+
+/** Returns the closed dates from the current service day on, in order. */
+export function listUpcomingClosedDates({ closedDates, timezone }, nowMs) {
+  const today = getServiceDate(nowMs, timezone);
+  return closedDates.filter((date) => date >= today).sort();
+}
+
+export function listPastClosedDates({ closedDates, timezone }, nowMs) {
+  const today = getServiceDate(nowMs, timezone);
+  return closedDates.filter((date) => date < today);
+}
+
+/** One of the MAX_CLOSED_DATE_COUNT entries is reserved, so that "Closed today" always works. */
+export function canAddFutureClosedDate({ closedDates, timezone }, nowMs) {
+  const today = getServiceDate(nowMs, timezone);
+  return closedDates.filter((date) => date > today).length < MAX_CLOSED_DATE_COUNT - 1;
+}

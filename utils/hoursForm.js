@@ -1,0 +1,49 @@
+import { formatClockRange } from '../functions/shared/formatting';
+import { WEEKDAY_LABELS } from '../functions/shared/labels';
+
+// The form's `days` is `[{ periods: [{ open, close }] }]`, indexed by weekday.
+
+export const MONDAY_FIRST_DAYS = [1, 2, 3, 4, 5, 6, 0];
+
+const ALL_DAY_PERIOD = { open: '00:00', close: '00:00' };
+const DEFAULT_PERIOD = { open: '11:00', close: '22:00' };
+const NEXT_PERIOD_GAP_HOURS = 1;
+const NEXT_PERIOD_LENGTH_HOURS = 3;
+
+export const PERIODS_BY_MODE = { closed: [], custom: [DEFAULT_PERIOD], all_day: [ALL_DAY_PERIOD] };
+
+export function toFormDays(hours) {
+  return WEEKDAY_LABELS.map((_, weekday) => ({
+    periods: hours.filter(({ day }) => day === weekday).map(({ open, close }) => ({ open, close })),
+  }));
+}
+
+export function toHours(days) {
+  return days.flatMap(({ periods }, day) => periods.map((period) => ({ day, ...period })));
+}
+
+/** Returns a key of PERIODS_BY_MODE. */
+export function getDayMode(periods) {
+  if (periods.length === 0) return 'closed';
+  const [{ open, close }] = periods;
+  return periods.length === 1 && open === ALL_DAY_PERIOD.open && close === ALL_DAY_PERIOD.close ? 'all_day' : 'custom';
+}
+
+export function setDayPeriods(days, weekdays, periods) {
+  return days.map((day, weekday) => (weekdays.includes(weekday) ? { periods } : day));
+}
+
+function addHours(time, hourCount) {
+  const [hour, minute] = time.split(':');
+  return `${String((Number(hour) + hourCount) % 24).padStart(2, '0')}:${minute}`;
+}
+
+/** Returns `periods` with another one that opens shortly after the last closes. */
+export function appendPeriod(periods) {
+  const open = addHours(periods.at(-1).close, NEXT_PERIOD_GAP_HOURS);
+  return [...periods, { open, close: addHours(open, NEXT_PERIOD_LENGTH_HOURS) }];
+}
+
+export function formatPeriod({ open, close }) {
+  return open === close ? 'Open 24 hours' : formatClockRange(open, close);
+}
