@@ -1,11 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Dimensions, Pressable, View } from 'react-native';
+import { getZoom, toBounds } from '../../utils/map/viewport';
 
 const TEST_ID = 'map';
 
 /** Called with the accessibility label each time a marker renders. */
 export const recordMarkerRender = jest.fn();
+
+function applyCamera(region, { center, zoom }) {
+  const scale = zoom ? 2 ** (getZoom(toBounds(region), Dimensions.get('window').width) - zoom) : 1;
+  return { ...center, latitudeDelta: region.latitudeDelta * scale, longitudeDelta: region.longitudeDelta * scale };
+}
 
 /** The part of react-native-maps' MapView that the app uses. The camera moves without animation. */
 function TestMapView({
@@ -27,7 +33,7 @@ function TestMapView({
 
   useImperativeHandle(ref, () => ({
     animateToRegion: (newRegion) => moveCamera(newRegion, false),
-    animateCamera: ({ center }) => moveCamera({ ...region, ...center }, false),
+    animateCamera: (camera) => moveCamera(applyCamera(region, camera), false),
     pointForCoordinate: async () => ({ x: 0, y: 0 }),
   }));
 

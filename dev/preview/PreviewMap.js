@@ -100,8 +100,9 @@ function PreviewMapView({ ref, customMapStyle, mapPadding, showsUserLocation, st
     ref,
     () => ({
       animateToRegion: (region, duration = 500) => map?.fitBounds(toLngLatBounds(region), { duration, linear: true }),
-      animateCamera: ({ center }, { duration = 500 } = {}) =>
-        map?.easeTo({ center: [center.longitude, center.latitude], duration }),
+      // MapLibre's tiles are twice the size of Google's, so its zoom levels are one lower.
+      animateCamera: ({ center, zoom }, { duration = 500 } = {}) =>
+        map?.easeTo({ center: [center.longitude, center.latitude], duration, ...(zoom && { zoom: zoom - 1 }) }),
       pointForCoordinate: async ({ latitude, longitude }) => map.project([longitude, latitude]),
     }),
     [map],

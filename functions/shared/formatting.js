@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations.js';
 import { WEEKDAY_LABELS } from './labels.js';
 
 const METERS_PER_MILE = 1609.344;
-const MONDAY_FIRST_DAYS = [1, 2, 3, 4, 5, 6, 0];
+export const MONDAY_FIRST_DAYS = [1, 2, 3, 4, 5, 6, 0];
 
 /** Joins the truthy `parts`: 'Bar · Marigny · 0.2 mi'. */
 export function joinDetails(...parts) {

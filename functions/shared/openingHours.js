@@ -1,6 +1,6 @@
 import { resolvePeriod } from './cityTime.js';
 import { DAY_MS } from './durations.js';
-import { listStartDates } from './occurrences.js';
+import { listDailyPeriods, listStartDates } from './occurrences.js';
 import { getServiceDay, isOverlapping } from './timeWindows.js';
 
 // Weekly hours repeat after 7 days. The 8th covers an overnight period and a DST change.
@@ -47,7 +47,13 @@ export function listOpenIntervals(business, timeWindow, timezone) {
 
 /** Whether hours or closed dates rule out all of `timeWindow`. Unlisted hours rule out nothing. */
 export function isClosedThroughout(business, timeWindow, timezone) {
-  if (business.hours.length > 0) return listOpenIntervals(business, timeWindow, timezone).length === 0;
+  const { hours, closedDates } = business;
+  if (!closedDates?.length) {
+    const isOpenInWindow = ({ day, open, close }) =>
+      listDailyPeriods(open, close, timeWindow, timezone).some(({ weekday }) => weekday === day);
+    return hours.length > 0 && !hours.some(isOpenInWindow);
+  }
+  if (hours.length > 0) return listOpenIntervals(business, timeWindow, timezone).length === 0;
   return listClosedDays(business, timezone).reduce(subtractInterval, [timeWindow]).length === 0;
 }
 

@@ -1,0 +1,78 @@
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { isInBounds } from '../../functions/shared/geo';
+import { useLocationPermission } from '../../hooks/useLocation';
+import { playSelectionHaptic } from '../../utils/haptics';
+import { buildAnnotations, clusterMarkers, getExpansionZoom } from '../../utils/map/annotations';
+import { getBoundsAtZoom, getBoundsCenter } from '../../utils/map/viewport';
+import LivePulses from './LivePulses';
+import MapMarker from './MapMarker';
+import ThemedMap from './ThemedMap';
+
+const MIN_ZOOM = 3;
+const MAX_ZOOM = 20;
+
+// Markers are mounted beyond the screen's edges, so that a short pan finds them in place.
+const MOUNTED_AREA_SCALE = 1.6;
+
+/** The map with its markers, clusters and pulses. `onSelect` receives the IDs of the markers at one position. */
+export default function MarkerMap({ mapRef, camera, layout, markers, selectedId, onSelect, onDeselect }) {
+  const { width, height } = useWindowDimensions();
+  const { permission } = useLocationPermission();
+  const { bounds, zoom, moveTo } = camera;
+  const clusterZoom = Math.max(Math.round(zoom), 0);
+
+  const groups = useMemo(() => clusterMarkers(markers, clusterZoom), [markers, clusterZoom]);
+  const annotations = useMemo(() => {
+    const mountedSize = { width: width * MOUNTED_AREA_SCALE, height: height * MOUNTED_AREA_SCALE };
+    const mountedBounds = getBoundsAtZoom(getBoundsCenter(bounds), zoom, mountedSize);
+    return buildAnnotations(groups, selectedId).filter((annotation) => isInBounds(annotation, mountedBounds));
+  }, [groups, selectedId, bounds, zoom, width, height]);
+  const liveMarkers = useMemo(
+    () => markers.filter((marker) => marker.state === 'live' && isInBounds(marker, bounds)),
+    [markers, bounds],
+  );
+
+  // A ref keeps the press handler the same while the camera moves, so that no marker renders again.
+  const viewRef = useRef(null);
+  useLayoutEffect(() => {
+    viewRef.current = { zoom, size: layout.visibleSize };
+  });
+
+  const handleMarkerPress = useCallback(
+    (annotation) => {
+      const expansionZoom = getExpansionZoom(annotation.markers, viewRef.current);
+      playSelectionHaptic();
+      moveTo(annotation, expansionZoom);
+      onSelect(expansionZoom === null ? annotation.markers.map(({ id }) => id) : []);
+    },
+    [moveTo, onSelect],
+  );
+
+  return (
+    <>
+      <ThemedMap
+        ref={mapRef}
+        minZoomLevel={MIN_ZOOM}
+        maxZoomLevel={MAX_ZOOM}
+        moveOnMarkerPress={false}
+        showsUserLocation={permission === 'granted'}
+        onPress={onDeselect}
+        style={StyleSheet.absoluteFill}
+        {...camera.mapProps}
+      >
+        {annotations.map((annotation) => (
+          <MapMarker key={annotation.id} annotation={annotation} onPress={handleMarkerPress} />
+        ))}
+      </ThemedMap>
+      <LivePulses
+        mapRef={mapRef}
+        isIdle={camera.isIdle}
+        markers={liveMarkers}
+        selectedId={selectedId}
+        bounds={bounds}
+        padding={layout.padding}
+      />
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import useTabBarInset from '../../hooks/useTabBarInset';
+import { formatResultCount } from '../../utils/map/markerText';
+import AppText from '../ui/AppText';
+import Touchable from '../ui/Touchable';
+import MarkerRow from './MarkerRow';
+
+// The rows are sorted by distance, so the list stays at its top instead of following a row that moves.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+/** The list of what is in view. `accessory` floats above the sheet, and `emptyState` replaces the rows. */
+export default function ResultsSheet({ content, layout: { snapPoints, index, onChange }, accessory, emptyState }) {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const tabBarInset = useTabBarInset();
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+  const sheetRef = useRef(null);
+  const listRef = useRef(null);
+  const sheetTop = useSharedValue(height);
+  const { rows, filters, areaName, userPosition } = content;
+  const isRaised = index === snapPoints.length - 1;
+
+  const minAccessoryBottom = height - snapPoints[1];
+  const accessoryStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(sheetTop.get(), minAccessoryBottom) }],
+  }));
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  return (
+    <>
+      <Animated.View style={[styles.accessory, accessoryStyle]}>{accessory}</Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        animatedPosition={sheetTop}
+        enableDynamicSizing={false}
+        index={index}
+        snapPoints={snapPoints}
+        onChange={onChange}
+        backgroundStyle={[styles.background, { backgroundColor: colors.surface, boxShadow: colors.raisedShadow }]}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: colors.fieldBorder }]}
+      >
+        <Touchable
+          aria-expanded={isRaised}
+          accessibilityHint={isRaised ? 'Shows the map' : 'Shows the whole list'}
+          hitSlop={{ top: 8 }}
+          onPress={() => sheetRef.current.snapToIndex(index === 1 ? 2 : 1)}
+          style={styles.header}
+        >
+          <AppText variant="sheetTitle" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {rows.length > 0 ? formatResultCount(rows, filters.windowKey) : 'What’s on'}
+          </AppText>
+          <AppText
+            variant="detail"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.areaName}
+          >
+            {areaName}
+          </AppText>
+        </Touchable>
+        <View style={styles.list}>
+          <FlashList
+            ref={listRef}
+            data={rows}
+            keyExtractor={({ marker }) => marker.id}
+            renderItem={({ item }) => (
+              <MarkerRow marker={item.marker} distanceMeters={userPosition && item.distanceMeters} />
+            )}
+            renderScrollComponent={renderScrollComponent}
+            maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+            ListEmptyComponent={emptyState}
+            contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: tabBarInset + 16 }}
+          />
+        </View>
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  accessory: { position: 'absolute', top: -MIN_TOUCH_SIZE - 12, right: SCREEN_PADDING },
+  background: { borderRadius: 0, borderTopLeftRadius: RADIUS.large, borderTopRightRadius: RADIUS.large },
+  handle: { paddingTop: 8, paddingBottom: 4 },
+  handleIndicator: { width: 40 },
+  header: { minHeight: 36, paddingHorizontal: SCREEN_PADDING, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  areaName: { flex: 1, textAlign: 'right' },
+  list: { flex: 1 },
+});

@@ -1,0 +1,9 @@
+/** The surface of a control or card that floats over the map. */
+export function getRaisedStyle(colors) {
+  return {
+    backgroundColor: colors.surfaceRaised,
+    borderColor: colors.surfaceRaisedBorder,
+    borderWidth: 1,
+    boxShadow: colors.raisedShadow,
+  };
+}

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import IntroIllustration from '../../components/map/IntroIllustration';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import FocusedStatusBar from '../../components/ui/FocusedStatusBar';
+import Gradient from '../../components/ui/Gradient';
+import ListRow from '../../components/ui/ListRow';
+import { RADIUS } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useLocationPermission } from '../../hooks/useLocation';
+
+const ILLUSTRATION_HEIGHT_RATIO = 0.28;
+
+export default function LocationIntroScreen({ navigation }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { requestPermission } = useLocationPermission();
+  const request = useMutation({ mutationFn: requestPermission, onSettled: () => navigation.goBack() });
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <FocusedStatusBar />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <Gradient colors={colors.brandGradient} style={[styles.hero, { paddingTop: insets.top + 8 }]}>
+          <IntroIllustration size={height * ILLUSTRATION_HEIGHT_RATIO} />
+        </Gradient>
+        <View style={styles.text}>
+          <AppText role="heading" variant="title">
+            See what’s on around you
+          </AppText>
+          <AppText variant="paragraph" color="textMuted">
+            With your location, the map opens where you are and lists the closest deals, trucks and shows first.
+          </AppText>
+          <View>
+            <ListRow icon="walk" title="Know how far it is" subtitle="Every place shows its distance from you." />
+            <ListRow
+              icon="lock-closed"
+              iconColor="success"
+              title="Only while the app is open"
+              subtitle="Businesses never see where you are."
+            />
+          </View>
+        </View>
+      </ScrollView>
+      <View style={[styles.actions, { paddingBottom: insets.bottom + 8 }]}>
+        <Button label="Continue" isLoading={request.isPending} onPress={() => request.mutate()} />
+        <Button variant="text" label="Not now" onPress={navigation.goBack} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  hero: {
+    flexGrow: 1,
+    paddingBottom: 16,
+    borderBottomLeftRadius: RADIUS.sheet,
+    borderBottomRightRadius: RADIUS.sheet,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  text: { paddingHorizontal: 20, paddingTop: 24, paddingBottom: 8, gap: 8 },
+  actions: { paddingHorizontal: 20, paddingTop: 8, gap: 4 },
+});

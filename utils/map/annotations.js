@@ -1,0 +1,86 @@
+import Supercluster from 'supercluster';
+import { getClusterImageName, getMarkerImageName } from '../../constants/markers';
+import { TILE_SIZE, getEnclosingBounds, getZoomToFit } from './viewport';
+
+// An `annotation` is one image on the map, `{ id, lat, lng, imageName, label, zIndex, markers }`,
+// which stands for one marker or for a cluster.
+
+const CLUSTER_RADIUS_POINTS = 46;
+const WORLD_BOUNDING_BOX = [-180, -85, 180, 85];
+const MAX_EXPANSION_ZOOM = 19;
+const EXPANSION_MARGIN_ZOOM = 0.7;
+
+const LABEL_SUFFIXES = { live: ', live', active: ', on now', scheduled: '', muted: '' };
+const Z_INDEXES = { muted: 1, scheduled: 2, active: 3, cluster: 4, live: 5, selected: 6 };
+
+/** Groups the markers that would overlap at the whole `zoom` level. Returns a list of markers per group. */
+export function clusterMarkers(markers, zoom) {
+  // Indexing one zoom level is several times faster than indexing all of them, and filters change as often as zoom.
+  const index = new Supercluster({
+    minZoom: zoom,
+    maxZoom: zoom,
+    radius: CLUSTER_RADIUS_POINTS,
+    extent: TILE_SIZE,
+    map: ({ marker }) => ({ markers: [marker] }),
+    reduce: (cluster, point) => cluster.markers.push(...point.markers),
+  });
+  index.load(
+    markers.map((marker) => ({
+      geometry: { type: 'Point', coordinates: [marker.lng, marker.lat] },
+      properties: { marker },
+    })),
+  );
+  return index.getClusters(WORLD_BOUNDING_BOX, zoom).map(({ properties }) => properties.markers ?? [properties.marker]);
+}
+
+function buildMarkerAnnotation(marker, isSelected) {
+  const { id, lat, lng, state, business } = marker;
+  return {
+    id,
+    lat,
+    lng,
+    imageName: getMarkerImageName({ category: business.category, state, isSelected }),
+    label: `${business.name}${LABEL_SUFFIXES[state]}`,
+    zIndex: Z_INDEXES[isSelected ? 'selected' : state],
+    markers: [marker],
+  };
+}
+
+function buildClusterAnnotation(markers) {
+  const count = markers.length;
+  const isGlowing = markers.some(({ state }) => state === 'active');
+  return {
+    id: `cluster ${markers[0].id}`,
+    lat: markers.reduce((sum, { lat }) => sum + lat, 0) / count,
+    lng: markers.reduce((sum, { lng }) => sum + lng, 0) / count,
+    imageName: getClusterImageName({ count, isGlowing }),
+    label: `${count} places${isGlowing ? ', some on now' : ''}`,
+    zIndex: Z_INDEXES.cluster,
+    markers,
+  };
+}
+
+/**
+ * Returns the annotations of the `groups` from `clusterMarkers`. A live or selected marker leaves its
+ * cluster here, after grouping, so that no other cluster changes with it.
+ */
+export function buildAnnotations(groups, selectedId) {
+  const annotations = [];
+  for (const group of groups) {
+    const clustered = [];
+    for (const marker of group) {
+      const isSelected = marker.id === selectedId;
+      if (isSelected || marker.state === 'live') annotations.push(buildMarkerAnnotation(marker, isSelected));
+      else clustered.push(marker);
+    }
+    if (clustered.length === 1) annotations.push(buildMarkerAnnotation(clustered[0], false));
+    if (clustered.length > 1) annotations.push(buildClusterAnnotation(clustered));
+  }
+  return annotations;
+}
+
+/** Returns the zoom level at which a tap opens a cluster of `markers`, or null if they share a position. */
+export function getExpansionZoom(markers, { zoom, size }) {
+  const fittingZoom = getZoomToFit(getEnclosingBounds(markers), size) - EXPANSION_MARGIN_ZOOM;
+  return fittingZoom > MAX_EXPANSION_ZOOM || zoom >= MAX_EXPANSION_ZOOM ? null : Math.max(fittingZoom, zoom + 1);
+}
