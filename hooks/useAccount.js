@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { useConfirmation } from '../contexts/DialogContext';
-import { deleteAccount, endSession, subscribeToEmail } from '../services/sessionService';
-import { callFunction } from '../services/requests';
+import { deleteAccount, endSession, subscribeToEmail, unregisterPushToken } from '../services/sessionService';
 import { setHasPasskey } from '../stores/passkeyStore';
 import useWrite from './useWrite';
 
@@ -30,7 +29,7 @@ export function useEmail() {
 export function useSignOut() {
   const { firebase } = useDependencies();
   const requestConfirmation = useConfirmation();
-  const unregisterToken = useWrite(() => callFunction(firebase, 'unregisterPushToken'));
+  const unregisterToken = useWrite(unregisterPushToken);
 
   return useMutation({
     async mutationFn() {

@@ -1,5 +1,9 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { MINUTE_MS } from '../functions/shared/durations';
 import { applyTimeout, callFunction } from './requests';
+
+// A sole owner's deletion removes up to thousands of items and photos.
+const DELETION_TIMEOUT_MS = MINUTE_MS;
 
 export function subscribeToUserId(firebase, onUserId) {
   return onAuthStateChanged(firebase.auth, (user) => onUserId(user?.uid ?? null));
@@ -24,12 +28,16 @@ export function signInWithCode(firebase, verification) {
   return signInThroughFunction(firebase, 'verifySignInCode', verification);
 }
 
+export function unregisterPushToken(firebase) {
+  return callFunction(firebase, 'unregisterPushToken');
+}
+
 /** Needs no connection. */
 export function endSession(firebase) {
   return signOut(firebase.auth);
 }
 
 export async function deleteAccount(firebase) {
-  await callFunction(firebase, 'deleteAccount');
+  await callFunction(firebase, 'deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
   await endSession(firebase);
 }

@@ -38,7 +38,7 @@ export default function AboutScreen() {
   return (
     <Screen title="About">
       <View style={styles.introduction}>
-        <Icon name="flame" size={64} />
+        <Image aria-hidden source={require('../../assets/icon.png')} style={styles.appIcon} />
         <AppText role="heading" variant="title">
           Flambeau
         </AppText>

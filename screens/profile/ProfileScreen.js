@@ -6,6 +6,7 @@ import AlertsSection from '../../components/profile/AlertsSection';
 import GuestCard from '../../components/profile/GuestCard';
 import MemberCard from '../../components/profile/MemberCard';
 import PreferencesSection from '../../components/profile/PreferencesSection';
+import Banner from '../../components/ui/Banner';
 import Card from '../../components/ui/Card';
 import ListRow from '../../components/ui/ListRow';
 import QueryView from '../../components/ui/QueryView';
@@ -33,6 +34,14 @@ export default function ProfileScreen({ navigation }) {
       scrollRef={scrollRef}
     >
       {isMember ? <SavedDataBanner query={profileQuery} /> : <GuestCard />}
+      {profileQuery.data === null && (
+        <Banner
+          icon="alert-circle"
+          title="This account is being deleted"
+          message="If that was interrupted, finish it now."
+          action={{ label: 'Finish', onPress: () => navigation.navigate('DeleteAccount') }}
+        />
+      )}
       <MyBusinessesSection />
       {isMember && (
         <QueryView query={profileQuery} skeleton={<SkeletonRows rowCount={2} />} isCompact>
