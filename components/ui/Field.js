@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
-import InlineError from './InlineError';
+import FieldMessage from './FieldMessage';
 
 /** A label above any control, with its error, or else its hint, below. */
 export default function Field({ label, hint, error, accessory, style, children }) {
@@ -13,12 +13,7 @@ export default function Field({ label, hint, error, accessory, style, children }
         {accessory}
       </View>
       {children}
-      <InlineError message={error} />
-      {!error && Boolean(hint) && (
-        <AppText variant="detail" color="textMuted">
-          {hint}
-        </AppText>
-      )}
+      <FieldMessage hint={hint} error={error} />
     </View>
   );
 }

@@ -13,6 +13,7 @@ export default function PickerField({
   valueText,
   placeholder,
   icon,
+  hasError,
   onPress,
   ...fieldProps
 }) {
@@ -23,7 +24,7 @@ export default function PickerField({
         aria-label={accessibilityLabel}
         aria-valuetext={valueText ?? placeholder}
         onPress={onPress}
-        style={[getFieldBoxStyle(colors, { hasError: Boolean(fieldProps.error) }), styles.box]}
+        style={[getFieldBoxStyle(colors, { hasError: hasError || Boolean(fieldProps.error) }), styles.box]}
       >
         <Icon name={icon} size={18} color="link" />
         <AppText variant="paragraph" color={valueText ? 'text' : 'textMuted'} style={styles.value}>

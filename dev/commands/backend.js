@@ -21,7 +21,7 @@ function waitUntilReady(emulators) {
 }
 
 /** Starts the Firebase emulators and the local SMTP server, and resolves when they are ready. */
-export async function startBackend({ configPath = 'firebase.dev.json', onMail } = {}) {
+export async function startBackend({ onMail } = {}) {
   for (const service of ['auth', 'firestore', 'functions', 'smtp']) await requireFreePort(PORTS[service], service);
   requireProgram('java', '-version', 'Install Java 17 or later.');
   requireProgram('firebase', '--version', 'Install the Firebase CLI with "npm install -g firebase-tools@14".');
@@ -31,7 +31,7 @@ export async function startBackend({ configPath = 'firebase.dev.json', onMail } 
   const log = createWriteStream(logPath);
   const emulators = startProcess(
     'firebase',
-    ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID, '--config', configPath],
+    ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID, '--config', 'firebase.dev.json'],
     { env: { FUNCTIONS_DISCOVERY_TIMEOUT: '60' } },
   );
   emulators.stdout.pipe(log, { end: false });

@@ -1,14 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { UsageError, formatCommandError } from '../../scripts/lib/usageError.js';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 const STOP_TIMEOUT_MS = 20000;
 const cleanups = [];
 
-/** A failure that the user can fix. `runCommand` prints its message without a stack. */
-export class UsageError extends Error {}
+export { UsageError };
 
 /** Registers `cleanup` to run, newest first, when the command ends or is interrupted. */
 export function addCleanup(cleanup) {
@@ -52,7 +52,7 @@ export async function runCommand(main) {
   try {
     await cleanUpAndExit((await main()) ?? 0);
   } catch (error) {
-    if (!exitPromise) console.error(error instanceof UsageError ? error.message : error);
+    if (!exitPromise) console.error(formatCommandError(error));
     await cleanUpAndExit(1);
   }
 }
