@@ -1,8 +1,7 @@
 import { isBusinessLive } from '../functions/shared/businesses';
 import { DAY_MS } from '../functions/shared/durations';
 import { UPCOMING_ITEM_DAYS } from '../functions/shared/limits';
-import { isOnClosedDate, isSoldOut, listSpecialOccurrences } from '../functions/shared/occurrences';
-import { isOverlapping } from '../functions/shared/timeWindows';
+import { listOccurrences } from './map/markers';
 import { summarizeMarker } from './map/markerText';
 
 // The keys are in display order.
@@ -14,26 +13,11 @@ const SECTION_TITLES = {
   unavailable: 'Unavailable',
 };
 
-function listOccurrences(business, { timeWindow, timezone }) {
-  const { specials, events, popups } = business.upcomingItems;
-  const toOccurrence = (kind, item, { startMs, endMs }) => ({ kind, item, startMs, endMs });
-  return [
-    ...specials.flatMap((special) =>
-      listSpecialOccurrences(special, timeWindow, timezone)
-        .filter((interval) => !isSoldOut(special, interval, timezone))
-        .map((interval) => toOccurrence('special', special, interval)),
-    ),
-    ...events.map((event) => toOccurrence('event', event, event)),
-    ...popups.map((popup) => toOccurrence('popup', popup, popup)),
-  ]
-    .filter((occurrence) => isOverlapping(occurrence, timeWindow) && !isOnClosedDate(business, occurrence, timezone))
-    .sort((first, second) => first.startMs - second.startMs);
-}
-
 /** Returns the `{ state, occurrences }` of `business` as the map's markers have them, with at most one occurrence. */
 function getActivity(business, timeWindow, nowMs) {
   if (isBusinessLive(business, nowMs)) return { state: 'live', occurrences: [] };
-  const [occurrence] = listOccurrences(business, { timeWindow, timezone: business.timezone });
+  const occurrences = listOccurrences(business, { timeWindow, timezone: business.timezone });
+  const [occurrence] = occurrences.sort((first, second) => first.startMs - second.startMs);
   if (!occurrence) return { state: 'muted', occurrences: [] };
   return { state: occurrence.startMs <= nowMs ? 'active' : 'scheduled', occurrences: [occurrence] };
 }

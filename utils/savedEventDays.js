@@ -42,9 +42,13 @@ export function formatDayTitle(date) {
   return formatDate(date, 'dddd, MMM D');
 }
 
+function isEvening(instantMs, timezone) {
+  return formatRelativeDay(instantMs, instantMs, timezone) === 'Tonight';
+}
+
 function getTodayTitle(savedEvents, nowMs, timezone) {
-  const lastStartMs = Math.max(nowMs, savedEvents.at(-1)?.startMs ?? nowMs);
-  return formatRelativeDay(lastStartMs, nowMs, timezone) === 'Tonight' ? 'Tonight' : 'Today';
+  const hasEveningEvent = savedEvents.some((event) => event.endMs > nowMs && isEvening(event.startMs, event.timezone));
+  return hasEveningEvent || isEvening(nowMs, timezone) ? 'Tonight' : 'Today';
 }
 
 /**

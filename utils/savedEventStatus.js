@@ -9,6 +9,7 @@ export function getSavedEventStatus(savedEvent, leadMinutes, nowMs) {
   const { status, startMs, endMs, timezone } = savedEvent;
   if (status === 'unavailable') return { label: 'No longer available', color: 'textMuted', isInactive: true };
   if (status === 'cancelled') return { label: 'Cancelled', color: 'error', isInactive: true };
+  if (status === 'closed') return { label: 'Closed that day', color: 'error', isInactive: true };
   if (endMs <= nowMs) return { label: 'Ended', color: 'textMuted', isInactive: true };
   if (startMs <= nowMs) return { label: 'On now', color: 'success' };
 

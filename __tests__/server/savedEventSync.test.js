@@ -4,7 +4,7 @@ import { getMemberDocumentId } from '../../functions/shared/documents';
 import { HOUR_MS } from '../../functions/shared/durations';
 import { buildSavedEventCopy } from '../../functions/shared/savedEvents';
 import { setUpServer } from '../support/server';
-import { getTimeAhead } from '../support/time';
+import { getDateAhead, getTimeAhead } from '../support/time';
 
 const { dependencies, firestore, functions, seed, findDocuments, readDocument, recordChange } = setUpServer();
 const { sentMessages } = dependencies.pushGateway;
@@ -108,6 +108,12 @@ describe('the saved copy', () => {
     expect(await readSavedEvent()).toMatchObject({ businessName: 'The Brass Pelican' });
   });
 
+  test('is marked when the business closes on its day', async () => {
+    await updateBusiness({ closedDates: [getDateAhead(1)] });
+
+    expect(await readSavedEvent()).toMatchObject({ status: 'closed' });
+  });
+
   test('is unavailable while the business is hidden', async () => {
     await updateBusiness({ hidden: true });
 
@@ -181,6 +187,19 @@ describe('a member who saved the event', () => {
     expect(sentMessages).toMatchObject([
       { title: 'New time: Gulf Coast trivia', body: 'Tomorrow at 10 PM · The Copper Pelican' },
     ]);
+  });
+
+  test('is notified when the business closes on its day', async () => {
+    await updateBusiness({ closedDates: [getDateAhead(1)] });
+
+    expect(sentMessages).toMatchObject([{ body: 'Tomorrow at 9 PM · The Copper Pelican is closed' }]);
+  });
+
+  test('is notified when a cancellation is withdrawn', async () => {
+    await updateEvent({ status: 'cancelled' });
+    await updateEvent({ status: 'scheduled' });
+
+    expect(sentMessages.at(-1).title).toBe('Back on: Gulf Coast trivia');
   });
 
   test('is notified once when the trigger is delivered twice at the same time', async () => {

@@ -3,6 +3,7 @@ import { useConfirmation } from '../../contexts/DialogContext';
 import { useBlockToggle } from '../../hooks/useBlocks';
 import { useFollow, useMuteToggle } from '../../hooks/useFollows';
 import useIsOnline from '../../hooks/useIsOnline';
+import { useUserId } from '../../hooks/useSession';
 import { OFFLINE_MESSAGE, getErrorMessage } from '../../utils/errors';
 import InlineError from '../ui/InlineError';
 import ListRow from '../ui/ListRow';
@@ -11,6 +12,7 @@ import SwitchRow from '../ui/SwitchRow';
 /** The Mute and Block rows of a `<Card isList>`. */
 export default function BusinessPreferenceRows({ business }) {
   const isOnline = useIsOnline();
+  const isGuest = useUserId() === null;
   const requestConfirmation = useConfirmation();
   const isFollowed = Boolean(useFollow(business.id));
   const mute = useMuteToggle(business.id);
@@ -30,15 +32,16 @@ export default function BusinessPreferenceRows({ business }) {
   const blockRowProps = block.isOn
     ? {
         icon: 'eye',
-        title: 'Unblock this place',
+        title: 'Unblock this business',
         subtitle: 'It’s hidden from your map and search',
         onPress: block.toggle,
       }
     : {
         icon: 'eye-off',
-        title: 'Block this place',
+        title: 'Block this business',
         subtitle: 'Hide it from your map and search',
-        onPress: confirmBlock,
+        // The sign-in sheet is a guest's confirmation: iOS cannot present it while a dialog is closing.
+        onPress: isGuest ? block.toggle : confirmBlock,
       };
 
   return (

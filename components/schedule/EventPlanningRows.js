@@ -1,4 +1,5 @@
 import { useNowMs } from '../../contexts/ClockContext';
+import { getEffectiveStatus } from '../../functions/shared/savedEvents';
 import useAddToCalendar from '../../hooks/useAddToCalendar';
 import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
@@ -8,7 +9,7 @@ import ReminderRow from './ReminderRow';
 export default function EventPlanningRows({ event, business }) {
   const nowMs = useNowMs();
   const calendarMutation = useAddToCalendar(event, business);
-  if (event.status === 'cancelled' || event.hidden || event.endMs <= nowMs) return null;
+  if (getEffectiveStatus(event, business) !== 'scheduled' || event.endMs <= nowMs) return null;
 
   return (
     <Card isList>

@@ -1,7 +1,6 @@
 import { useReminderSync } from '../../hooks/useReminders';
-import MemberListeners from '../MemberListeners';
 
 export default function ScheduleReminders() {
   useReminderSync();
-  return <MemberListeners />;
+  return null;
 }

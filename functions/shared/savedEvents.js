@@ -1,3 +1,12 @@
+import { isOnClosedDate } from './occurrences.js';
+
+/** Returns 'scheduled', 'cancelled', 'closed' (the business is closed that day) or 'unavailable' (hidden). */
+export function getEffectiveStatus(event, business) {
+  if (event.hidden || business.hidden) return 'unavailable';
+  if (event.status === 'scheduled' && isOnClosedDate(business, event, business.timezone)) return 'closed';
+  return event.status;
+}
+
 /** Returns the fields that a saved event takes from the `business` model. `photoUrl` is for an event without one. */
 export function buildBusinessCopy(business) {
   return {
@@ -20,7 +29,7 @@ export function buildSavedEventCopy(event, business) {
     end: new Date(event.endMs),
     cover: event.cover,
     photoUrl: event.photoUrl ?? businessCopy.photoUrl,
-    status: event.hidden || business.hidden ? 'unavailable' : event.status,
+    status: getEffectiveStatus(event, business),
     removedAt: null,
   };
 }

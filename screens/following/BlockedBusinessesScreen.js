@@ -43,15 +43,15 @@ export default function BlockedBusinessesScreen() {
         <EmptyState
           icon="eye-off"
           hasMarkers={false}
-          title="No blocked places"
-          message="Block a place from its page to keep it off your map and out of search."
+          title="Nothing blocked"
+          message="Block a business from its page to keep it off your map and out of search."
         />
       );
     }
     const newestFirst = [...blocks].sort((first, second) => second.createdAtMs - first.createdAtMs);
     return (
       <>
-        <AppText color="textMuted">These stay off your map and out of search. They aren’t told.</AppText>
+        <AppText color="textMuted">These stay off your map and out of search.</AppText>
         <WriteStatus />
         <Card isList>{newestFirst.map(renderBlock)}</Card>
       </>
@@ -59,7 +59,7 @@ export default function BlockedBusinessesScreen() {
   }
 
   return (
-    <Screen title="Blocked places">
+    <Screen title="Blocked businesses">
       <QueryView query={query}>{renderBlocks}</QueryView>
     </Screen>
   );

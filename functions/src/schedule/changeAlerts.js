@@ -1,21 +1,31 @@
 import { formatDayAndTime, joinDetails } from '../../shared/formatting.js';
 import { sendPushes } from '../notifications/sendPushes.js';
 
+function isCalledOff({ status }) {
+  return status === 'cancelled' || status === 'closed';
+}
+
+function getChangeLabel(before, after) {
+  if (isCalledOff(after)) return before.status === 'scheduled' ? 'Cancelled' : null;
+  if (after.status !== 'scheduled') return null;
+  if (after.startMs !== before.startMs) return 'New time';
+  return isCalledOff(before) ? 'Back on' : null;
+}
+
 /** Returns the notification for a saved event that went from the model `before` to `after`, or null. */
 export function buildChangeAlert(before, after, nowMs) {
-  if (before.endMs <= nowMs && after.endMs <= nowMs) return null;
-  const { userId, eventId, businessId, businessName, title, timezone } = after;
-  const createAlert = (alertTitle, body) => ({ userId, title: alertTitle, body, data: { eventId, businessId } });
-
-  if (before.status === 'scheduled' && after.status === 'cancelled') {
-    const oldStart = formatDayAndTime(before.startMs, nowMs, timezone);
-    return createAlert(`Cancelled: ${title}`, joinDetails(oldStart, businessName));
-  }
-  if (after.status === 'scheduled' && after.startMs !== before.startMs) {
-    const newStart = formatDayAndTime(after.startMs, nowMs, timezone);
-    return createAlert(`New time: ${title}`, joinDetails(newStart, businessName));
-  }
-  return null;
+  const changeLabel = getChangeLabel(before, after);
+  if (!changeLabel || Math.max(before.endMs, after.endMs) <= nowMs) return null;
+  const { userId, eventId, businessId, businessName, title, status, startMs, timezone } = after;
+  return {
+    userId,
+    title: `${changeLabel}: ${title}`,
+    body: joinDetails(
+      formatDayAndTime(startMs, nowMs, timezone),
+      status === 'closed' ? `${businessName} is closed` : businessName,
+    ),
+    data: { eventId, businessId },
+  };
 }
 
 /** Sends each of `alerts` to its member's device, if one is registered. */

@@ -5,8 +5,9 @@ import { buildBusinessCopy } from '../../shared/savedEvents.js';
 import { MAX_INSTANCES } from '../core/callable.js';
 import { syncSavedEvents, syncSavedEventsWhere } from './savedEventSync.js';
 
-function hasCopiedFieldChanged(before, after) {
-  return before.hidden !== after.hidden || !isDeepStrictEqual(buildBusinessCopy(before), buildBusinessCopy(after));
+function getCopyInputs(businessSnapshot) {
+  const business = toModel(businessSnapshot);
+  return { ...buildBusinessCopy(business), hidden: business.hidden, closedDates: business.closedDates };
 }
 
 // A member's write always sets `createdAt`, and the server's never does.
@@ -25,7 +26,7 @@ export function createScheduleFunctions(dependencies) {
     syncSavedEventsOfBusiness: onDocumentUpdated(
       { ...options, document: 'businesses/{businessId}' },
       async ({ data }) => {
-        if (hasCopiedFieldChanged(toModel(data.before), toModel(data.after))) {
+        if (!isDeepStrictEqual(getCopyInputs(data.before), getCopyInputs(data.after))) {
           await syncSavedEventsWhere(dependencies, 'businessId', data.after.id);
         }
       },

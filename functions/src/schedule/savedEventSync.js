@@ -3,6 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { convertTimestamps, toModel } from '../../shared/documents.js';
 import { buildSavedEventCopy } from '../../shared/savedEvents.js';
+import { splitIntoChunks } from '../core/chunks.js';
 import { buildChangeAlert, sendChangeAlerts } from './changeAlerts.js';
 
 const PAGE_SIZE = 200;
@@ -60,9 +61,7 @@ function updatePage({ firestore, clock }, savedEventRefs) {
  * copy, so a repeated trigger sends none.
  */
 export async function syncSavedEvents(dependencies, savedEventRefs) {
-  const pages = Array.from({ length: Math.ceil(savedEventRefs.length / PAGE_SIZE) }, (_, pageIndex) =>
-    savedEventRefs.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE),
-  );
+  const pages = splitIntoChunks(savedEventRefs, PAGE_SIZE);
   await pMap(pages, async (page) => sendChangeAlerts(dependencies, await updatePage(dependencies, page)), {
     concurrency: MAX_CONCURRENT_PAGES,
   });
