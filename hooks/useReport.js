@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { submitReport } from '../services/moderationService';
 import { useRequireSignIn } from './useSession';
+import useStableId from './useStableId';
+import useWrite from './useWrite';
 
 /**
  * Returns `openReport({ businessId, targetType, targetId, reason })`, which opens the report sheet,
@@ -11,4 +14,10 @@ export function useReport() {
   return (params) => requireSignIn('report', () => navigation.navigate('Report', params));
 }
 
-export default useReport;
+export function useSubmitReport({ businessId, targetType, targetId = businessId }, options) {
+  const reportId = useStableId();
+  return useWrite(
+    (firebase, values) => submitReport(firebase, { ...values, reportId, businessId, targetType, targetId }),
+    options,
+  );
+}

@@ -258,8 +258,9 @@ describe('other actions', () => {
 
 describe('readModerationData', () => {
   async function listHiddenTypes() {
-    const { targets } = await readData({ resource: 'hiddenContent' });
-    return targets.filter(({ businessId }) => businessId === business.id).map(({ targetType }) => targetType);
+    const { businesses } = await readData({ resource: 'hiddenContent' });
+    const targets = businesses.find(({ id }) => id === business.id)?.targets ?? [];
+    return targets.map(({ targetType }) => targetType);
   }
 
   test('lists what moderators hid, without the items hidden through their business', async () => {

@@ -1,16 +1,16 @@
 import { useRef, useState } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { isInBounds } from '../../functions/shared/geo';
-import { MAX_TEXT_LENGTH, MIN_SEARCH_QUERY_LENGTH } from '../../functions/shared/limits';
+import { MIN_SEARCH_QUERY_LENGTH } from '../../functions/shared/limits';
 import { useNearestAddress } from '../../hooks/useGeocoding';
 import { useUserPosition } from '../../hooks/useLocation';
 import { createInitialPin, createPin, describePin, movePin, renamePin } from '../../utils/locationPin';
 import ThemedMap from '../map/ThemedMap';
+import SearchField from '../search/SearchField';
 import Button from '../ui/Button';
-import { getFieldBoxStyle } from '../ui/fieldBoxStyle';
 import IconButton from '../ui/IconButton';
 import InlineError from '../ui/InlineError';
 import ListRow from '../ui/ListRow';
@@ -26,7 +26,7 @@ function toRegion({ lat, lng }) {
 
 /** The map moves under a fixed pin. `onConfirm` receives `{ lat, lng, label }`. */
 export default function LocationPicker({ city, value, onConfirm, onClose }) {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const userPosition = useUserPosition();
   const mapRef = useRef(null);
@@ -58,18 +58,14 @@ export default function LocationPicker({ city, value, onConfirm, onClose }) {
     <View style={[styles.fill, { backgroundColor: colors.surface }]}>
       <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
         <IconButton icon="close" label="Close" onPress={onClose} />
-        <TextInput
-          aria-label="Search for an address"
+        <SearchField
+          label="Search for an address"
           placeholder="Address or neighborhood"
           value={searchText}
           onChangeText={setSearchText}
-          maxLength={MAX_TEXT_LENGTH.address}
+          autoCapitalize="words"
           autoComplete="street-address"
-          autoCorrect={false}
-          returnKeyType="search"
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.textMuted}
-          style={[getFieldBoxStyle(colors, {}), styles.input, { color: colors.text }]}
+          style={styles.fill}
         />
       </View>
       <View style={styles.fill}>
@@ -122,7 +118,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
   },
-  input: { flex: 1, minWidth: 0, fontSize: 16 },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, gap: 8 },
   error: { paddingVertical: 20 },
 });

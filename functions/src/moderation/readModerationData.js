@@ -28,21 +28,22 @@ async function listHiddenTargets(firestore, targetType) {
   return { targets, isTruncated: docs.length === MAX_HIDDEN_COUNT_PER_TYPE };
 }
 
-/** Resolves to `{ targets, isTruncated }`: what moderators have hidden, by business name, with a series listed once. */
+/** Resolves to `{ businesses: [{ id, name, targets }], isTruncated }`: what moderators have hidden, with a series listed once. */
 async function readHiddenContent({ firestore }) {
   const lists = await Promise.all(HIDEABLE_TYPES.map((targetType) => listHiddenTargets(firestore, targetType)));
   const targets = lists.flatMap((list) => list.targets);
-  if (targets.length === 0) return { targets, isTruncated: false };
+  if (targets.length === 0) return { businesses: [], isTruncated: false };
 
   const businessRefs = [...new Set(targets.map(({ businessId }) => businessId))].map((id) =>
     firestore.doc(`businesses/${id}`),
   );
-  const businesses = await firestore.getAll(...businessRefs, { fieldMask: ['name'] });
-  const names = new Map(businesses.map((business) => [business.id, business.get('name')]));
+  const snapshots = await firestore.getAll(...businessRefs, { fieldMask: ['name'] });
   return {
-    targets: targets
-      .map((target) => ({ ...target, businessName: names.get(target.businessId) }))
-      .sort((first, second) => first.businessName.localeCompare(second.businessName)),
+    businesses: snapshots
+      .filter(({ exists }) => exists)
+      .map(toModel)
+      .map((business) => ({ ...business, targets: targets.filter(({ businessId }) => businessId === business.id) }))
+      .sort((first, second) => first.name.localeCompare(second.name)),
     isTruncated: lists.some(({ isTruncated }) => isTruncated),
   };
 }

@@ -1,0 +1,21 @@
+import ListingSearch from '../../components/claims/ListingSearch';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+
+export default function ModerationSearchScreen({ navigation }) {
+  return (
+    <Screen overline="Moderation" title="Find a business">
+      <ListingSearch
+        introduction={
+          <EmptyState
+            isCompact
+            icon="storefront"
+            title="Review any listing"
+            message="Hide its content, end its broadcast or remove an owner. Hidden businesses are under Hidden."
+          />
+        }
+        onSelect={({ id }) => navigation.navigate('ModerateBusiness', { businessId: id })}
+      />
+    </Screen>
+  );
+}
