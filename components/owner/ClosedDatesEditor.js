@@ -4,6 +4,7 @@ import { addDays, countDaysBetween, formatDate, getServiceDate } from '../../fun
 import { useSetClosedDate } from '../../hooks/useBusinessWrites';
 import useIsOnline from '../../hooks/useIsOnline';
 import { canAddFutureClosedDate, listUpcomingClosedDates } from '../../utils/closedDates';
+import { getErrorMessage } from '../../utils/errors';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import DateTile from '../ui/DateTile';
@@ -24,7 +25,8 @@ function formatDaysAhead(dayCount) {
 export default function ClosedDatesEditor({ business }) {
   const nowMs = useNowMs();
   const isOnline = useIsOnline();
-  const mutation = useSetClosedDate(business);
+  const addMutation = useSetClosedDate(business);
+  const removeMutation = useSetClosedDate(business);
   const [isPicking, setIsPicking] = useState(false);
   const today = getServiceDate(nowMs, business.timezone);
   const dates = listUpcomingClosedDates(business, nowMs);
@@ -32,7 +34,7 @@ export default function ClosedDatesEditor({ business }) {
 
   function addDate(date) {
     setIsPicking(false);
-    mutation.mutate({ date, isClosed: true });
+    addMutation.mutate({ date, isClosed: true });
   }
 
   function renderDate(date) {
@@ -43,7 +45,7 @@ export default function ClosedDatesEditor({ business }) {
         label={`Remove ${title}`}
         color="textMuted"
         isDisabled={!isOnline}
-        onPress={() => mutation.mutate({ date, isClosed: false })}
+        onPress={() => removeMutation.mutate({ date, isClosed: false })}
       />
     );
     return (
@@ -59,6 +61,7 @@ export default function ClosedDatesEditor({ business }) {
 
   const footer = (
     <>
+      <InlineError message={getErrorMessage(removeMutation.error)} />
       {!canAddDate && (
         <InlineError
           icon="information-circle"
@@ -67,7 +70,7 @@ export default function ClosedDatesEditor({ business }) {
         />
       )}
       <SubmitButton
-        mutation={mutation}
+        mutation={addMutation}
         icon="add"
         label="Add a closed date"
         isDisabled={!canAddDate}

@@ -1,14 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { getPhotoPath } from '../../functions/shared/photoUrls';
 import PhotoTile, { UploadTile } from './PhotoTile';
 
 const HALF_GAP = 4;
 
 /** The stored photos in order, then those still to upload. `details` is an entry of PHOTO_LIST_DETAILS. */
 export default function PhotoGrid({ paths, uploadQueue, details, selectedPath, onSelect }) {
-  const unstoredUploads = uploadQueue.uploads.filter(
-    ({ photoId, status }) => status !== 'done' && !paths.includes(getPhotoPath(photoId)),
-  );
   const cellStyle = [styles.cell, { aspectRatio: details.aspectRatio }];
 
   return (
@@ -24,7 +20,7 @@ export default function PhotoGrid({ paths, uploadQueue, details, selectedPath, o
           />
         </View>
       ))}
-      {unstoredUploads.map((upload) => (
+      {uploadQueue.unlistedUploads.map((upload) => (
         <View key={upload.photoId} style={cellStyle}>
           <UploadTile upload={upload} isActive={upload === uploadQueue.activeUpload} />
         </View>

@@ -15,7 +15,7 @@ import PhotoListFooter from './PhotoListFooter';
 export default function PhotoListEditor({ business, purpose, children }) {
   const details = PHOTO_LIST_DETAILS[purpose];
   const photoList = usePhotoList(business, purpose);
-  const uploadQueue = usePhotoUploads({ businessId: business.id, purpose });
+  const uploadQueue = usePhotoUploads({ businessId: business.id, purpose, listedPaths: photoList.paths });
   useEditorExit({ isDirty: uploadQueue.hasUnsavedPhotos, isSaved: false });
 
   const counter = (
@@ -37,7 +37,7 @@ export default function PhotoListEditor({ business, purpose, children }) {
         isDisabled={photoList.isDisabled}
         onDelete={photoList.confirmAndDelete}
       />
-      {photoList.paths.length > 0 || uploadQueue.hasUnsavedPhotos ? (
+      {photoList.paths.length + uploadQueue.unlistedUploads.length > 0 ? (
         <Section title={details.sectionTitle} accessory={counter}>
           <AppText color="textMuted">{details.hint}</AppText>
           <PhotoGrid

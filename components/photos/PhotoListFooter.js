@@ -30,7 +30,8 @@ export default function PhotoListFooter({ photoList, uploadQueue, details }) {
   }
   if (uploadQueue.hasUnsavedPhotos) return <UploadStatus uploadQueue={uploadQueue} />;
 
-  const isFull = usedCount >= maxCount;
+  const remainingCount = maxCount - usedCount - uploadQueue.unlistedUploads.length;
+  const isFull = remainingCount <= 0;
   return (
     <>
       <WriteStatus error={photoList.error} />
@@ -47,7 +48,7 @@ export default function PhotoListFooter({ photoList, uploadQueue, details }) {
         icon="add"
         isLoading={isPicking}
         isDisabled={isFull || !isOnline}
-        onPress={() => pickPhotos(maxCount - usedCount)}
+        onPress={() => pickPhotos(remainingCount)}
       />
     </>
   );

@@ -1,0 +1,202 @@
+import sharp from 'sharp';
+import { addDays, getServiceDate } from '../../../functions/shared/cityTime.js';
+import { MAX_PHOTO_COUNT } from '../../../functions/shared/limits.js';
+import { getPhotoId } from '../../../functions/shared/photoUrls.js';
+import { setPhotoHidden, storePhoto } from '../../../functions/src/photos/photoStorage.js';
+import { listDemoPhotos } from '../../demo/demoPhotos.js';
+
+const LONG_NAME = 'Mémère Thibodeaux’s Crawfish 🦞 Boil & Zydeco Social Aid Club';
+const BAR_HOURS = [
+  ...[2, 3, 4, 6].map((day) => ({ day, open: '16:00', close: '02:00' })),
+  { day: 5, open: '11:00', close: '14:30' },
+  { day: 5, open: '16:00', close: '02:00' },
+  { day: 0, open: '00:00', close: '00:00' },
+];
+
+async function seedOwner(seed, fields) {
+  const city = await seed.addCity();
+  const owner = await seed.addUser(city, {
+    displayName: 'Demo owner',
+    email: `owner-${city.id.slice(0, 4)}@example.com`,
+  });
+  const business = await seed.addBusiness(city, { owner, hours: BAR_HOURS, ...fields });
+  return { city, owner, business, params: { businessId: business.id } };
+}
+
+/** Stores `count` demo pictures for `business`, and resolves to their paths. */
+function storePictures(firestore, business, purpose, count) {
+  const pictures = listDemoPhotos().filter((picture) => picture.purpose === purpose);
+  return Promise.all(
+    pictures.slice(0, count).map(async ({ svg }, index) =>
+      storePhoto(firestore, {
+        photoId: `${business.id}-${purpose}-${index}`,
+        businessId: business.id,
+        userId: business.ownerIds[0],
+        purpose,
+        bytes: await sharp(Buffer.from(svg)).resize(480).jpeg().toBuffer(),
+      }),
+    ),
+  );
+}
+
+function scrollTo({ page }, text) {
+  return page
+    .getByText(text)
+    .filter({ visible: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+export async function captureDashboard({ open, seed, firestore }) {
+  const { city, owner, business, params } = await seedOwner(seed);
+  const businessRef = firestore.doc(`businesses/${business.id}`);
+  const photoUrls = await storePictures(firestore, business, 'gallery', 2);
+  await businessRef.update({ photoUrls, menuUrls: await storePictures(firestore, business, 'menu', 2) });
+  await seed.addSpecial(business);
+  await seed.addDocument('businessStats', { id: business.id, followerCount: 214 });
+  const preview = await open({ user: owner });
+  const { capture, navigate, press, setOnline, waitForText } = preview;
+
+  await navigate('Dashboard', params);
+  await waitForText('Happy hour');
+  await capture('owner-dashboard');
+  await press('Closed today', 'switch');
+  await waitForText('Marked closed for today');
+  await scrollTo(preview, 'Co-owners');
+  await capture('owner-dashboard-closed-today');
+  await press('Undo');
+  await scrollTo(preview, 'Your business');
+  await setOnline(false);
+  await capture('owner-dashboard-offline');
+  await setOnline(true);
+
+  const truck = await seed.addBusiness(city, { owner, name: LONG_NAME, category: 'food_truck', address: null });
+  await press(/1 of your 2 businesses/);
+  await waitForText(LONG_NAME);
+  await capture('owner-switcher');
+  await press(/Thibodeaux/);
+  await waitForText('Nothing on today');
+  await capture('owner-dashboard-long-name');
+
+  const truckRef = firestore.doc(`businesses/${truck.id}`);
+  await truckRef.update({ hidden: true, hiddenReason: 'Several people reported that this truck has closed.' });
+  await waitForText('Your listing is hidden');
+  await capture('owner-dashboard-hidden');
+  await truckRef.update({ ownerIds: [], claimed: false });
+  await waitForText('You no longer manage this business');
+  await capture('owner-dashboard-no-access');
+}
+
+export async function captureEditors({ open, seed, firestore, nowMs }) {
+  const { owner, business, params } = await seedOwner(seed, {
+    tags: ['crawfish', 'patio', 'sazerac', 'dog friendly'],
+    phone: '(504) 555-0142',
+  });
+  const preview = await open({ user: owner });
+  const { capture, fill, navigate, press, waitForText } = preview;
+
+  await navigate('BusinessProfileEditor', params);
+  await waitForText('600 Royal St');
+  await capture('owner-profile');
+  await fill('Website', 'copperpelican');
+  await press('Save changes');
+  await scrollTo(preview, 'Enter a link that starts');
+  await capture('owner-profile-error');
+  await press('Back');
+  await press('Discard');
+
+  await navigate('HoursEditor', params);
+  await waitForText('Wednesday');
+  await capture('owner-hours');
+  await press(/^Friday/);
+  await scrollTo(preview, 'Reopens');
+  await capture('owner-hours-day');
+  await press('Copy to other days');
+  await press(/^Saturday$/);
+  await capture('owner-hours-copy');
+  await press('Cancel');
+
+  await navigate('ClosedDates', params);
+  await waitForText('No closed dates coming up');
+  await capture('owner-closed-dates-empty');
+  const today = getServiceDate(nowMs, business.timezone);
+  await firestore
+    .doc(`businesses/${business.id}`)
+    .update({ closedDates: [0, 12, 25].map((count) => addDays(today, count)) });
+  await waitForText('In 12 days');
+  await capture('owner-closed-dates');
+}
+
+export async function capturePhotos({ open, seed, firestore }) {
+  const { owner, business, params } = await seedOwner(seed);
+  const businessRef = firestore.doc(`businesses/${business.id}`);
+  const [photoUrls, menuUrls] = await Promise.all([
+    storePictures(firestore, business, 'gallery', MAX_PHOTO_COUNT),
+    storePictures(firestore, business, 'menu', 2),
+  ]);
+  const { capture, navigate, page, press, waitForText } = await open({ user: owner });
+
+  await navigate('MenuEditor', params);
+  await waitForText('Put your menu on your page');
+  await capture('owner-menu-empty');
+  await businessRef.update({ menuUrls: [...menuUrls, 'https://example.com/copper-pelican/menu.pdf'] });
+  await waitForText('Page 2');
+  await capture('owner-menu');
+  await press(/Menu PDF/);
+  await capture('owner-menu-link');
+  await press('Close');
+
+  await navigate('PhotosEditor', params);
+  await waitForText('Show people your place');
+  await capture('owner-photos-empty');
+  await businessRef.update({ photoUrls: photoUrls.slice(0, 7) });
+  await press('Photo 2');
+  await capture('owner-photos-selected');
+  await press('Deselect');
+
+  const uploadRequest = new Promise((resolve) => page.route('**/uploadPhoto', resolve));
+  await press('Add photos');
+  await capture('owner-photos-uploading');
+  await (await uploadRequest).abort();
+  await waitForText('didn’t upload');
+  await capture('owner-photos-failed');
+  await press('Discard');
+
+  await businessRef.update({ photoUrls });
+  await setPhotoHidden(firestore, {
+    photoId: getPhotoId(photoUrls[4]),
+    isHidden: true,
+    reason: 'It shows another business.',
+  });
+  await waitForText('It shows another business.');
+  await capture('owner-photos-full');
+}
+
+export async function captureCoOwners({ open, seed, firestore }) {
+  const { city, owner, business, params } = await seedOwner(seed);
+  const coOwner = await seed.addUser(city, {
+    displayName: 'Night manager',
+    email: `nights-${city.id.slice(0, 4)}@example.com`,
+  });
+  await firestore.doc(`businesses/${business.id}`).update({ ownerIds: [owner.id, coOwner.id] });
+  const { capture, fill, navigate, press, waitForText } = await open({ user: owner });
+
+  await navigate('CoOwners', params);
+  await press('Invite a co-owner');
+  await waitForText('Share code');
+  await capture('owner-co-owners');
+  await press('Leave this business');
+  await capture('owner-leave');
+  await press(/^Cancel$/);
+
+  await navigate('JoinBusiness');
+  await fill('Invitation code', 'K7QM-2XHD');
+  await press(/^Join$/);
+  await waitForText('We don’t recognize that code');
+  await capture('owner-join-error');
+  const invitations = await firestore.collection('invitations').where('businessId', '==', business.id).get();
+  await fill('Invitation code', invitations.docs[0].id);
+  await press(/^Join$/);
+  await waitForText('Open the dashboard');
+  await capture('owner-join-done');
+}
