@@ -17,6 +17,10 @@ function matchTests(directories) {
   return directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.js`);
 }
 
+function listSupportFiles(names) {
+  return names.map((name) => `<rootDir>/__tests__/support/${name}.js`);
+}
+
 function createPhoneProject(platform, directories) {
   return {
     displayName: platform,
@@ -24,7 +28,7 @@ function createPhoneProject(platform, directories) {
     testMatch: matchTests(directories),
     testEnvironment: '<rootDir>/__tests__/support/environment.js',
     resolver: '<rootDir>/__tests__/support/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+    setupFilesAfterEnv: listSupportFiles(['setup', 'consoleGuard', 'indexGuardSetup']),
     transformIgnorePatterns: [
       `/node_modules/(?!(${[...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
@@ -36,6 +40,7 @@ function createPhoneProject(platform, directories) {
 const nodeProject = {
   displayName: 'node',
   testMatch: matchTests(['unit', 'rules', 'server', 'commands']),
+  setupFilesAfterEnv: listSupportFiles(['indexGuardSetup']),
   transform: {
     '\\.js$': ['babel-jest', { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] }],
   },

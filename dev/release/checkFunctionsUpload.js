@@ -6,7 +6,13 @@ import path from 'node:path';
 import { ROOT_DIRECTORY } from '../commands/processes.js';
 import { assertNoDevelopmentMarker } from './developmentMarkers.js';
 
-const LOAD_SCRIPT = "await import('sharp'); console.log(Object.keys(await import('./index.js')).length)";
+const LOAD_SCRIPT = `
+  await import('sharp');
+  const { createFunctions } = await import('./src/createFunctions.js');
+  const exportedNames = Object.keys(await import('./index.js'));
+  const definedNames = Object.keys(createFunctions({ secrets: { signIn: [], push: [] } }));
+  console.log(JSON.stringify({ exportedNames, definedNames }));
+`;
 
 /** Installs and loads a copy of functions/ outside the repository, as Cloud Functions does. */
 export function checkFunctionsUpload() {
@@ -25,10 +31,12 @@ export function checkFunctionsUpload() {
 
     run(process.execPath, [path.join(ROOT_DIRECTORY, 'scripts/lockFunctions.js'), uploadDirectory]);
     run('npm', ['ci', '--omit=dev', '--no-audit', '--no-fund']);
-    const functionCount = Number(run(process.execPath, ['--input-type=module', '--eval', LOAD_SCRIPT]));
-    assert.ok(functionCount > 0, 'functions/index.js exports no function');
+    const { exportedNames, definedNames } = JSON.parse(
+      run(process.execPath, ['--input-type=module', '--eval', LOAD_SCRIPT]),
+    );
+    assert.deepEqual(exportedNames.sort(), definedNames.sort());
     console.log(
-      `The functions' upload has no development code, installs by itself and loads ${functionCount} functions.`,
+      `The functions' upload has no development code, installs by itself and loads ${exportedNames.length} functions.`,
     );
   } finally {
     rmSync(uploadDirectory, { recursive: true });

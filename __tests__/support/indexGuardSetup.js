@@ -1,0 +1,5 @@
+import './indexGuard';
+
+jest.mock('firebase/firestore', () =>
+  require('./indexGuard').guardClientQueries(jest.requireActual('firebase/firestore')),
+);
