@@ -304,7 +304,7 @@ service cloud.firestore {
           && isText(data.title, 80) && isEventType(data.type) && isCover(data.cover)
           && data.start is timestamp && data.end is timestamp
           && (data.photoUrl == null || isPhotoPath(data.photoUrl))
-          && data.status in ['scheduled', 'cancelled', 'unavailable'] && data.removedAt == null;
+          && data.status in ['scheduled', 'cancelled', 'closed', 'unavailable'] && data.removedAt == null;
       }
 
       allow get, delete: if ownsMemberDocument(savedEventId);

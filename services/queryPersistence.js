@@ -38,17 +38,27 @@ function shouldPersistQuery(query, userId) {
   return Boolean(resource) && query.state.data !== undefined && (!resource.isPrivate || query.queryKey[1] === userId);
 }
 
+function countBytes(query) {
+  return new TextEncoder().encode(JSON.stringify(query)).length;
+}
+
+// The Schedule is in time order, so one that exceeds the limit by itself keeps its earliest events.
+function shortenOversizedSchedule(query) {
+  if (query.queryKey[0] !== 'savedEvents' || countBytes(query) <= MAX_CACHE_BYTES) return query;
+  const { data } = query.state;
+  return shortenOversizedSchedule({ ...query, state: { ...query.state, data: data.slice(0, data.length * 0.75) } });
+}
+
 /** Serializes the queries that fit in MAX_CACHE_BYTES, by priority and then newest first. */
 export function serializeCache({ clientState, ...metadata }) {
   const rankedQueries = [...clientState.queries].sort(
     (first, second) =>
       getPriority(first) - getPriority(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
-  const encoder = new TextEncoder();
   const queries = [];
   let byteCount = 0;
-  for (const query of rankedQueries) {
-    const queryByteCount = encoder.encode(JSON.stringify(query)).length;
+  for (const query of rankedQueries.map(shortenOversizedSchedule)) {
+    const queryByteCount = countBytes(query);
     if (byteCount + queryByteCount <= MAX_CACHE_BYTES) {
       queries.push(query);
       byteCount += queryByteCount;

@@ -47,6 +47,11 @@ test('the Schedule survives when the map exceeds the limit', async () => {
   expect((await startSession()).getQueryData(SCHEDULE_KEY)).toEqual(SCHEDULE);
 });
 
+test('a Schedule that exceeds the limit by itself keeps its earliest events', async () => {
+  await persistSchedule([[SCHEDULE_KEY, [...SCHEDULE, ...Array(2000).fill({ title: 'a'.repeat(1000) })]]]);
+  expect((await startSession()).getQueryData(SCHEDULE_KEY)[0]).toEqual(SCHEDULE[0]);
+});
+
 test('another account’s queries are not persisted', async () => {
   expect(await persistSchedule([[['follows', 'other'], 'private']])).not.toContain('private');
 });

@@ -66,7 +66,7 @@ async function startApp(options) {
   if (!isOnline) await setConnected(false);
   if (user) await signInWithCustomToken(firebase.auth, await auth.createCustomToken(user.id));
   runningApp = { firebase, unmount: render(<App dependencies={dependencies} />).unmount };
-  await screen.findByRole('tab', { name: 'Map', includeHiddenElements: true });
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 
   const navigate = (...routeArguments) => act(() => navigationRef.navigate(...routeArguments));

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Linking, TextInput } from 'react-native';
 
 const ROBOTO_FILES = {
   400: require('@fontsource/roboto/files/roboto-latin-400-normal.woff2'),
@@ -15,6 +15,8 @@ export function setUpBrowser() {
   const style = document.createElement('style');
   style.textContent = '* { outline: none !important; scrollbar-width: none; }';
   document.head.append(style);
+
+  Linking.openSettings = async () => console.info('A phone would open its settings here.');
 
   // BottomSheetTextInput calls this on blur, and react-native-web has only the older name.
   TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();

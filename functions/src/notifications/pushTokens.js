@@ -10,6 +10,7 @@ export function registerPushToken({ firestore }, { input: { token }, userId }) {
 }
 
 export async function unregisterPushToken({ firestore }, { userId }) {
-  await firestore.doc(`users/${userId}`).update({ pushToken: null });
+  const user = await firestore.doc(`users/${userId}`).get();
+  if (user.exists) await user.ref.update({ pushToken: null });
   return {};
 }
