@@ -28,9 +28,9 @@ function getMobileBusinessStatus(business, nowMs) {
 
 function formatOpening(opensAtMs, nowMs, timezone) {
   const time = formatTime(opensAtMs, timezone);
-  return opensAtMs - nowMs < 18 * HOUR_MS
-    ? `Opens ${time}`
-    : `Opens ${formatRelativeDay(opensAtMs, nowMs, timezone)} ${time}`;
+  if (opensAtMs - nowMs < 18 * HOUR_MS) return `Opens ${time}`;
+  const day = formatRelativeDay(opensAtMs, nowMs, timezone);
+  return `Opens ${['Today', 'Tonight', 'Tomorrow'].includes(day) ? day.toLowerCase() : day} ${time}`;
 }
 
 /** 'Open until 2 AM', 'Closed · Opens 7 AM', 'Hours not listed', or a truck's current or next stop. */

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../../constants/layout';
 import useMapCamera from '../../hooks/map/useMapCamera';
 import useMapContent from '../../hooks/map/useMapContent';
@@ -19,7 +18,6 @@ import ResultsSheet from './ResultsSheet';
 
 /** The map, its controls, and the results sheet or the selected marker's card. It starts in `currentCity`. */
 export default function CityMap({ currentCity }) {
-  const insets = useSafeAreaInsets();
   const mapRef = useRef(null);
   const selection = useMarkerSelection();
   const layout = useMapLayout(selection.hasSelection);
@@ -43,14 +41,17 @@ export default function CityMap({ currentCity }) {
         onSelect={selection.selectMarkerIds}
         onDeselect={selection.clearSelection}
       />
-      <View style={[styles.controls, { top: insets.top + CONTROL_GAP }]}>
+      <View
+        onLayout={({ nativeEvent }) => layout.controls.onHeightChange(Math.round(nativeEvent.layout.height))}
+        style={[styles.controls, { top: layout.controls.top }]}
+      >
         <MapSearchBar
           cityId={(city ?? currentCity).id}
           timezone={timezone}
           activeFilterCount={countActiveFilters(filters)}
         />
-        {layout.hasFilterRows && <MapFilterRows filters={filters} timezone={timezone} />}
-        {layout.hasFilterRows && <MapBanners query={content.query} />}
+        {layout.controls.hasFilterRows && <MapFilterRows filters={filters} timezone={timezone} />}
+        {layout.controls.hasFilterRows && <MapBanners query={content.query} />}
       </View>
       {selectedMarker ? (
         <PreviewCard

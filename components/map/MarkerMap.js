@@ -20,7 +20,8 @@ export default function MarkerMap({ mapRef, camera, layout, markers, selectedId,
   const { width, height } = useWindowDimensions();
   const { permission } = useLocationPermission();
   const { bounds, zoom, moveTo } = camera;
-  const clusterZoom = Math.max(Math.round(zoom), 0);
+  // Half steps keep the clusters as they are through a pan, which changes the reported zoom slightly.
+  const clusterZoom = Math.max(Math.round(zoom * 2) / 2, 0);
 
   const groups = useMemo(() => clusterMarkers(markers, clusterZoom), [markers, clusterZoom]);
   const annotations = useMemo(() => {

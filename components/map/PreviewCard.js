@@ -41,7 +41,7 @@ export default function PreviewCard({ marker, userPosition, layout, pager, onClo
         aria-live="polite"
         onAccessibilityEscape={onClose}
         onLayout={({ nativeEvent }) => layout.onHeightChange(Math.round(nativeEvent.layout.height))}
-        style={[styles.card, getRaisedStyle(colors), { maxHeight: layout.maxHeight }]}
+        style={[styles.card, getRaisedStyle(colors), { backgroundColor: colors.surface, maxHeight: layout.maxHeight }]}
       >
         <ScrollView alwaysBounceVertical={false}>
           <Touchable

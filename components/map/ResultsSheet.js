@@ -1,10 +1,12 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
+import { FULL_SHEET_INDEX, HALF_SHEET_INDEX } from '../../hooks/map/useMapLayout';
 import useTabBarInset from '../../hooks/useTabBarInset';
 import { formatResultCount } from '../../utils/map/markerText';
 import AppText from '../ui/AppText';
@@ -24,9 +26,9 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
   const listRef = useRef(null);
   const sheetTop = useSharedValue(height);
   const { rows, filters, areaName, userPosition } = content;
-  const isRaised = index === snapPoints.length - 1;
+  const isRaised = index === FULL_SHEET_INDEX;
 
-  const minAccessoryBottom = height - snapPoints[1];
+  const minAccessoryBottom = height - snapPoints[HALF_SHEET_INDEX];
   const accessoryStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(sheetTop.get(), minAccessoryBottom) }],
   }));
@@ -54,7 +56,7 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
           aria-expanded={isRaised}
           accessibilityHint={isRaised ? 'Shows the map' : 'Shows the whole list'}
           hitSlop={{ top: 8 }}
-          onPress={() => sheetRef.current.snapToIndex(index === 1 ? 2 : 1)}
+          onPress={() => sheetRef.current.snapToIndex(index === HALF_SHEET_INDEX ? FULL_SHEET_INDEX : HALF_SHEET_INDEX)}
           style={styles.header}
         >
           <AppText variant="sheetTitle" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
@@ -85,6 +87,11 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
           />
         </View>
       </BottomSheet>
+      <LinearGradient
+        colors={[`${colors.surface}00`, colors.surface]}
+        locations={[0, 0.3]}
+        style={[styles.tabBarBackdrop, { height: tabBarInset + 12 }]}
+      />
     </>
   );
 }
@@ -97,4 +104,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 36, paddingHorizontal: SCREEN_PADDING, flexDirection: 'row', alignItems: 'center', gap: 12 },
   areaName: { flex: 1, textAlign: 'right' },
   list: { flex: 1 },
+  tabBarBackdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

@@ -16,7 +16,7 @@ import useIsOnline from '../useIsOnline';
 import { useUserPosition } from '../useLocation';
 import { useSavedMapArea } from './useMapBusinesses';
 
-const DEFAULT_ZOOM = 15;
+const DEFAULT_ZOOM = 15.5;
 const MAX_FOCUS_ZOOM = 17;
 const ANIMATION_DURATION_MS = 400;
 

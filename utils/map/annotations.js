@@ -13,13 +13,14 @@ const EXPANSION_MARGIN_ZOOM = 0.7;
 const LABEL_SUFFIXES = { live: ', live', active: ', on now', scheduled: '', muted: '' };
 const Z_INDEXES = { muted: 1, scheduled: 2, active: 3, cluster: 4, live: 5, selected: 6 };
 
-/** Groups the markers that would overlap at the whole `zoom` level. Returns a list of markers per group. */
+/** Groups the markers that would overlap at `zoom`. Returns a list of markers per group. */
 export function clusterMarkers(markers, zoom) {
+  const level = Math.floor(zoom);
   // Indexing one zoom level is several times faster than indexing all of them, and filters change as often as zoom.
   const index = new Supercluster({
-    minZoom: zoom,
-    maxZoom: zoom,
-    radius: CLUSTER_RADIUS_POINTS,
+    minZoom: level,
+    maxZoom: level,
+    radius: CLUSTER_RADIUS_POINTS / 2 ** (zoom - level),
     extent: TILE_SIZE,
     map: ({ marker }) => ({ markers: [marker] }),
     reduce: (cluster, point) => cluster.markers.push(...point.markers),
@@ -30,7 +31,9 @@ export function clusterMarkers(markers, zoom) {
       properties: { marker },
     })),
   );
-  return index.getClusters(WORLD_BOUNDING_BOX, zoom).map(({ properties }) => properties.markers ?? [properties.marker]);
+  return index
+    .getClusters(WORLD_BOUNDING_BOX, level)
+    .map(({ properties }) => properties.markers ?? [properties.marker]);
 }
 
 function buildMarkerAnnotation(marker, isSelected) {

@@ -3,6 +3,7 @@ import { BUSINESS_CATEGORIES, EVENT_TYPES, SPECIAL_KINDS } from '../../functions
 // These checks run on every item of every snapshot, where a zod schema would block the UI thread.
 
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+const MAX_INSTANT_MS = Date.UTC(9999, 0);
 
 function isText(value) {
   return typeof value === 'string';
@@ -21,7 +22,7 @@ function hasPosition({ lat, lng }) {
 }
 
 function hasInterval({ startMs, endMs }) {
-  return Number.isFinite(startMs) && Number.isFinite(endMs) && startMs < endMs;
+  return Number.isFinite(startMs) && Number.isFinite(endMs) && startMs > 0 && startMs < endMs && endMs < MAX_INSTANT_MS;
 }
 
 function isValidSpecial({ deal, kind, days, start, end }) {
