@@ -18,8 +18,8 @@ export default function AlertReachRow({ status: { isLive, nextAlertMs, followerC
       icon="people"
       title={
         followerCount > 0
-          ? `${formatCount(followerCount, 'follower')} and people nearby get an alert`
-          : 'People nearby get an alert'
+          ? `Alerts ${formatCount(followerCount, 'follower')} and people nearby`
+          : 'Alerts people nearby'
       }
       subtitle={`At most one from you every ${GO_LIVE.alertIntervalHours} hours`}
     />
