@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Linking } from 'react-native';
 import { useNowMs } from '../../contexts/ClockContext';
 import { formatAge, formatCount } from '../../functions/shared/formatting';
 import { useSimilarListings } from '../../hooks/useClaims';
+import useExternalActions from '../../hooks/useExternalActions';
 import { usePendingClaims } from '../../hooks/useModeration';
-import useToast from '../../hooks/useToast';
 import ListingRow from '../claims/ListingRow';
 import SimilarListings from '../claims/SimilarListings';
 import Badge from '../ui/Badge';
@@ -17,7 +16,7 @@ import ProofPhoto from './ProofPhoto';
 /** What a moderator needs in order to decide `claim`. */
 export default function ClaimDetails({ claim }) {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const { callPhone } = useExternalActions();
   const nowMs = useNowMs();
   const { businessId, businessName, listing, phone } = claim;
   const similar = useSimilarListings({
@@ -30,12 +29,6 @@ export default function ClaimDetails({ claim }) {
   );
   const openBusiness = (id) => navigation.navigate('ModerateBusiness', { businessId: id });
 
-  function callClaimant() {
-    Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
-      showToast('This device can’t make calls', { isError: true }),
-    );
-  }
-
   return (
     <>
       <Card isList>
@@ -45,7 +38,9 @@ export default function ClaimDetails({ claim }) {
           onPress={() => openBusiness(businessId)}
         />
         <ListRow icon="person" title={claim.role} subtitle={`Sent ${formatAge(claim.createdAtMs, nowMs)}`} />
-        {Boolean(phone) && <ListRow icon="call" title={phone} subtitle="Call to confirm" onPress={callClaimant} />}
+        {Boolean(phone) && (
+          <ListRow icon="call" title={phone} subtitle="Call to confirm" onPress={() => callPhone(phone)} />
+        )}
       </Card>
       {competingClaims.length > 0 && (
         <Banner
