@@ -10,18 +10,20 @@ import IconButton from '../../components/ui/IconButton';
 import QueryView from '../../components/ui/QueryView';
 import { SCREEN_PADDING } from '../../constants/layout';
 import { isSearchable } from '../../functions/shared/searchQuery';
-import { useCurrentCity } from '../../hooks/useCities';
+import { useCities, useCurrentCity } from '../../hooks/useCities';
 import { useSearch } from '../../hooks/useSearch';
 import { setMapFocus } from '../../stores/mapFocusStore';
 import { addRecentSearch } from '../../stores/recentSearchesStore';
 import { getEnclosingBounds } from '../../utils/map/viewport';
 
-export default function SearchScreen({ navigation }) {
+/** Searches the city of the optional `cityId` param, which is the one on the map, or else the user's. */
+export default function SearchScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const cityQuery = useCurrentCity();
+  const city = useCities().data?.find(({ id }) => id === route.params?.cityId) ?? cityQuery.data;
   const [text, setText] = useState('');
   const query = text.trim();
-  const search = useSearch(cityQuery.data?.id, query);
+  const search = useSearch(city?.id, query);
 
   function commitQuery() {
     Keyboard.dismiss();
@@ -44,7 +46,7 @@ export default function SearchScreen({ navigation }) {
     navigation.popTo('Tabs', { screen: 'Map' });
   }
 
-  function renderContent(city) {
+  function renderContent() {
     if (!city) return <EmptyState icon="search" title="Nothing to search yet" message="Check back soon." />;
     if (!isSearchable(query)) {
       return <SearchSuggestions city={city} onSelectQuery={selectQuery} onSelectNeighborhood={showNeighborhood} />;
