@@ -27,12 +27,12 @@ export function selectLanAddress(requestedAddress, interfaces = networkInterface
 }
 
 /**
- * Relays `address:port` to the same port on loopback, so that only the chosen ports are exposed, on one
+ * Relays `address:port` to `loopbackPort`, so that only the chosen ports are exposed, on one
  * network. Resolves to the server.
  */
-export async function forwardPort(address, port) {
+export async function forwardPort(address, port, loopbackPort = port) {
   // A reset by either side only ends that connection, which the Firebase SDK opens again.
-  const server = createServer((socket) => pipeline(socket, connect(port, LOOPBACK_HOST), socket, () => {}));
+  const server = createServer((socket) => pipeline(socket, connect(loopbackPort, LOOPBACK_HOST), socket, () => {}));
   await once(server.listen(port, address), 'listening').catch((error) => {
     throw new UsageError(`Cannot listen on ${address}:${port}: ${error.code}.`);
   });

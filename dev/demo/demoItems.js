@@ -87,7 +87,10 @@ function buildPopups(business, { label, address, when }, nowMs) {
 export function buildDemoItems(definition, timezone, nowMs) {
   const business = { id: definition.id, timezone };
   return {
-    specials: definition.specials.map((special) => buildSpecial(business, special, nowMs)),
+    // In ID order, as the server's query returns them.
+    specials: definition.specials
+      .map((special) => buildSpecial(business, special, nowMs))
+      .sort((first, second) => first.id.localeCompare(second.id)),
     events: definition.events.flatMap((event) => buildEvents(business, event, nowMs)),
     popups: definition.popups.flatMap((popup) => buildPopups(business, popup, nowMs)),
   };

@@ -25,7 +25,7 @@ function cleanCell(cell) {
   return cell
     .normalize()
     .replace(/\u200B|\uFEFF/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
 
@@ -99,5 +99,6 @@ export async function readCsvTable(filePath, rowSchema) {
     .slice(rowIndex + 1)
     .filter(({ cells }) => cells.some(Boolean))
     .map(({ line, cells }) => ({ source: { fileName, line }, ...parseRow(cells, columns, rowSchema) }));
+  if (results.length === 0) throw new UsageError(`${fileName} has no rows below its header. Fill or remove it.`);
   return { rows: results.filter(({ record }) => record), rejections: results.filter(({ cause }) => cause) };
 }

@@ -16,7 +16,7 @@ export async function readLocatedRows(filePath, rowSchema, city) {
   const rejections = [...table.rejections, ...outsideRejections].sort(
     (first, second) => first.source.line - second.source.line,
   );
-  if (rows.length === 0 && rejections.length > 0) {
+  if (rows.length === 0) {
     throw new UsageError(`No row of the file is valid. The first is ${formatRejection(rejections[0])}`);
   }
   return { rows, rejections };
