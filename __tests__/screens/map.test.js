@@ -223,7 +223,7 @@ describe('saved data', () => {
 });
 
 describe('the first launch', () => {
-  const INTRO_TITLE = 'See what’s on around you';
+  const INTRO_TITLE = 'What’s on near you';
   const firstLaunch = {
     preferences: { hasSeenLocationIntro: false },
     location: { permission: 'undetermined', position: USER_POSITION },

@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { MARKER_STATES, getClusterImageName, getMarkerImageName } from '../../constants/markers';
 import { BUSINESS_CATEGORIES } from '../../functions/shared/enums';
-import { buildAnnotations, clusterMarkers, getExpansionZoom } from '../../utils/map/annotations';
+import { getExpansionZoom, selectAnnotations } from '../../utils/map/annotations';
+import { getBoundsAtZoom } from '../../utils/map/viewport';
 
 const SIZE = { width: 390, height: 290 };
 
@@ -11,8 +12,17 @@ function buildMarker(id, stepCount, state = 'scheduled') {
   return { id, lat: 29.96, lng: -90.06 + stepCount * 0.0001, state, business: { name: id, category: 'bar' } };
 }
 
+function getAnnotations(markers, zoom, selectedId) {
+  return selectAnnotations(markers, {
+    bounds: getBoundsAtZoom(markers[0], zoom, SIZE),
+    zoom,
+    screenSize: SIZE,
+    selectedId,
+  });
+}
+
 function getLabels(markers, zoom, selectedId) {
-  return buildAnnotations(clusterMarkers(markers, zoom), selectedId)
+  return getAnnotations(markers, zoom, selectedId)
     .map(({ label }) => label)
     .sort();
 }
@@ -23,12 +33,16 @@ test('markers that would overlap form a cluster', () => {
   expect(getLabels([...NEIGHBORS, buildMarker('D', 100)], 15)).toEqual(['3 places', 'D']);
 });
 
+test('a marker far off the screen is not mounted', () => {
+  expect(getLabels([buildMarker('A', 0), buildMarker('B', 200)], 15)).toEqual(['A']);
+});
+
 test('a cluster separates at a higher zoom', () => {
   expect(getLabels(NEIGHBORS, 18)).toEqual(['A', 'B', 'C']);
 });
 
 test('a cluster with an active marker glows', () => {
-  const [cluster] = buildAnnotations(clusterMarkers([...NEIGHBORS, buildMarker('D', 2, 'active')], 15));
+  const [cluster] = getAnnotations([...NEIGHBORS, buildMarker('D', 2, 'active')], 15);
   expect(cluster.imageName).toBe('cluster_4_active');
 });
 

@@ -85,6 +85,7 @@ export default function CityMap({ currentCity }) {
 const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
+    zIndex: 1,
     left: 0,
     right: 0,
     paddingHorizontal: SCREEN_PADDING,

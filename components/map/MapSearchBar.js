@@ -24,7 +24,7 @@ export default function MapSearchBar({ cityId, timezone, activeFilterCount }) {
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.placeholder}
         >
-          Crawfish, trivia, a neighborhood…
+          Crawfish, trivia, jazz…
         </AppText>
       </Touchable>
       <IconButton

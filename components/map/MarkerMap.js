@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { isInBounds } from '../../functions/shared/geo';
 import { useLocationPermission } from '../../hooks/useLocation';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { buildAnnotations, clusterMarkers, getExpansionZoom } from '../../utils/map/annotations';
-import { getBoundsAtZoom, getBoundsCenter } from '../../utils/map/viewport';
+import { getExpansionZoom, selectAnnotations } from '../../utils/map/annotations';
 import LivePulses from './LivePulses';
 import MapMarker from './MapMarker';
 import ThemedMap from './ThemedMap';
@@ -12,23 +11,16 @@ import ThemedMap from './ThemedMap';
 const MIN_ZOOM = 3;
 const MAX_ZOOM = 20;
 
-// Markers are mounted beyond the screen's edges, so that a short pan finds them in place.
-const MOUNTED_AREA_SCALE = 1.6;
-
 /** The map with its markers, clusters and pulses. `onSelect` receives the IDs of the markers at one position. */
 export default function MarkerMap({ mapRef, camera, layout, markers, selectedId, onSelect, onDeselect }) {
   const { width, height } = useWindowDimensions();
   const { permission } = useLocationPermission();
   const { bounds, zoom, moveTo } = camera;
-  // Half steps keep the clusters as they are through a pan, which changes the reported zoom slightly.
-  const clusterZoom = Math.max(Math.round(zoom * 2) / 2, 0);
 
-  const groups = useMemo(() => clusterMarkers(markers, clusterZoom), [markers, clusterZoom]);
-  const annotations = useMemo(() => {
-    const mountedSize = { width: width * MOUNTED_AREA_SCALE, height: height * MOUNTED_AREA_SCALE };
-    const mountedBounds = getBoundsAtZoom(getBoundsCenter(bounds), zoom, mountedSize);
-    return buildAnnotations(groups, selectedId).filter((annotation) => isInBounds(annotation, mountedBounds));
-  }, [groups, selectedId, bounds, zoom, width, height]);
+  const annotations = useMemo(
+    () => selectAnnotations(markers, { bounds, zoom, screenSize: { width, height }, selectedId }),
+    [markers, bounds, zoom, width, height, selectedId],
+  );
   const liveMarkers = useMemo(
     () => markers.filter((marker) => marker.state === 'live' && isInBounds(marker, bounds)),
     [markers, bounds],

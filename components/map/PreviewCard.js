@@ -29,7 +29,7 @@ export default function PreviewCard({ marker, userPosition, layout, pager, onClo
   const status = getBusinessStatus(business, nowMs);
   const distance = userPosition && formatDistance(getDistanceMeters(userPosition, marker));
   // A stop or an off-site event can be outside the business's own neighborhood.
-  const neighborhood = marker.id === business.id ? business.neighborhood : null;
+  const neighborhood = marker.id === business.id && !layout.isCompact ? business.neighborhood : null;
 
   return (
     <View style={[styles.frame, { bottom: layout.bottom }]}>
@@ -49,7 +49,11 @@ export default function PreviewCard({ marker, userPosition, layout, pager, onClo
             onPress={() => navigation.navigate('Business', { businessId: business.id })}
           >
             <View style={styles.header}>
-              <BusinessThumbnail category={business.category} photoPath={business.photoUrls[0]} size={68} />
+              <BusinessThumbnail
+                category={business.category}
+                photoPath={business.photoUrls[0]}
+                size={layout.isCompact ? 52 : 68}
+              />
               <View style={styles.titles}>
                 <View style={styles.nameRow}>
                   <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
@@ -66,7 +70,7 @@ export default function PreviewCard({ marker, userPosition, layout, pager, onClo
               </View>
               <Icon name="chevron-forward" color="textMuted" />
             </View>
-            <MarkerLines lines={listMarkerLines(marker, nowMs)} maxLineCount={layout.maxLineCount} />
+            <MarkerLines lines={listMarkerLines(marker, nowMs)} maxLineCount={layout.isCompact ? 2 : 3} />
           </Touchable>
         </ScrollView>
         <View style={styles.actions}>

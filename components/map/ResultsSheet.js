@@ -2,7 +2,7 @@ import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-she
 import { FlashList } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -25,7 +25,7 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
   const sheetRef = useRef(null);
   const listRef = useRef(null);
   const sheetTop = useSharedValue(height);
-  const { rows, filters, areaName, userPosition } = content;
+  const { rows, filters, areaName, query, userPosition } = content;
   const isRaised = index === FULL_SHEET_INDEX;
 
   const minAccessoryBottom = height - snapPoints[HALF_SHEET_INDEX];
@@ -62,6 +62,7 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
           <AppText variant="sheetTitle" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {rows.length > 0 ? formatResultCount(rows, filters.windowKey) : 'What’s on'}
           </AppText>
+          {query.isLoading && rows.length > 0 && <ActivityIndicator color={colors.link} />}
           <AppText
             variant="detail"
             color="textMuted"

@@ -49,7 +49,12 @@ export function getTimeWindow(windowKey, nowMs, timezone) {
 
 /** Whether two `[startMs, endMs)` intervals share an instant. An empty interval overlaps nothing. */
 export function isOverlapping(first, second) {
-  return Math.max(first.startMs, second.startMs) < Math.min(first.endMs, second.endMs);
+  return (
+    first.startMs < second.endMs &&
+    second.startMs < first.endMs &&
+    first.startMs < first.endMs &&
+    second.startMs < second.endMs
+  );
 }
 
 export function isActive({ startMs, endMs }, nowMs) {

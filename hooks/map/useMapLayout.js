@@ -12,6 +12,7 @@ export const FULL_SHEET_INDEX = 2;
 const FILTER_ROWS_HEIGHT = 44 + 36 + 2 * CONTROL_GAP;
 const SHEET_HEADER_HEIGHT = 64;
 const SHEET_HEIGHT_RATIO = 0.42;
+const MIN_HALF_SHEET_HEIGHT = 172;
 const SHORT_SCREEN_HEIGHT = 700;
 const MIN_VISIBLE_HEIGHT = 80;
 
@@ -31,7 +32,7 @@ export default function useMapLayout(hasPreviewCard) {
 
   // The raised sheet stops under the banners and the day picker, which leave the map's padding as it is.
   const snapPoints = useMemo(() => {
-    const halfHeight = Math.round(height * SHEET_HEIGHT_RATIO);
+    const halfHeight = Math.max(Math.round(height * SHEET_HEIGHT_RATIO), tabBarInset + MIN_HALF_SHEET_HEIGHT);
     const fullHeight = height - controlsTop - controlsHeight - CONTROL_GAP;
     return [tabBarInset + SHEET_HEADER_HEIGHT, halfHeight, Math.max(fullHeight, halfHeight + MIN_VISIBLE_HEIGHT)];
   }, [height, controlsTop, controlsHeight, tabBarInset]);
@@ -51,7 +52,7 @@ export default function useMapLayout(hasPreviewCard) {
     card: {
       bottom: cardBottom,
       maxHeight: height - top - cardBottom - MIN_VISIBLE_HEIGHT,
-      maxLineCount: isShortScreen ? 2 : 3,
+      isCompact: isShortScreen,
       onHeightChange: setCardHeight,
     },
   };

@@ -11,7 +11,7 @@ import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useLocationPermission } from '../../hooks/useLocation';
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.28;
+const ILLUSTRATION_HEIGHT_RATIO = 0.26;
 
 export default function LocationIntroScreen({ navigation }) {
   const { colors } = useTheme();
@@ -29,13 +29,13 @@ export default function LocationIntroScreen({ navigation }) {
         </Gradient>
         <View style={styles.text}>
           <AppText role="heading" variant="title">
-            See what’s on around you
+            What’s on near you
           </AppText>
           <AppText variant="paragraph" color="textMuted">
-            With your location, the map opens where you are and lists the closest deals, trucks and shows first.
+            With your location, the closest deals, trucks and shows come first.
           </AppText>
           <View>
-            <ListRow icon="walk" title="Know how far it is" subtitle="Every place shows its distance from you." />
+            <ListRow icon="walk" title="Know how far it is" subtitle="Each place shows its distance." />
             <ListRow
               icon="lock-closed"
               iconColor="success"

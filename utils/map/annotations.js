@@ -1,20 +1,26 @@
 import Supercluster from 'supercluster';
 import { getClusterImageName, getMarkerImageName } from '../../constants/markers';
-import { TILE_SIZE, getEnclosingBounds, getZoomToFit } from './viewport';
+import { isInBounds } from '../../functions/shared/geo';
+import { TILE_SIZE, getBoundsAtZoom, getBoundsCenter, getEnclosingBounds, getZoomToFit } from './viewport';
 
 // An `annotation` is one image on the map, `{ id, lat, lng, imageName, label, zIndex, markers }`,
 // which stands for one marker or for a cluster.
 
 const CLUSTER_RADIUS_POINTS = 46;
+// The default of 64 suits a JIT. Hermes scans a node's points more slowly.
+const TREE_NODE_SIZE = 16;
 const WORLD_BOUNDING_BOX = [-180, -85, 180, 85];
 const MAX_EXPANSION_ZOOM = 19;
 const EXPANSION_MARGIN_ZOOM = 0.7;
+
+// Markers are mounted beyond the screen's edges, so that a short pan finds them in place.
+const MOUNTED_AREA_SCALE = 1.6;
 
 const LABEL_SUFFIXES = { live: ', live', active: ', on now', scheduled: '', muted: '' };
 const Z_INDEXES = { muted: 1, scheduled: 2, active: 3, cluster: 4, live: 5, selected: 6 };
 
 /** Groups the markers that would overlap at `zoom`. Returns a list of markers per group. */
-export function clusterMarkers(markers, zoom) {
+function clusterMarkers(markers, zoom) {
   const level = Math.floor(zoom);
   // Indexing one zoom level is several times faster than indexing all of them, and filters change as often as zoom.
   const index = new Supercluster({
@@ -22,6 +28,7 @@ export function clusterMarkers(markers, zoom) {
     maxZoom: level,
     radius: CLUSTER_RADIUS_POINTS / 2 ** (zoom - level),
     extent: TILE_SIZE,
+    nodeSize: TREE_NODE_SIZE,
     map: ({ marker }) => ({ markers: [marker] }),
     reduce: (cluster, point) => cluster.markers.push(...point.markers),
   });
@@ -67,7 +74,7 @@ function buildClusterAnnotation(markers) {
  * Returns the annotations of the `groups` from `clusterMarkers`. A live or selected marker leaves its
  * cluster here, after grouping, so that no other cluster changes with it.
  */
-export function buildAnnotations(groups, selectedId) {
+function buildAnnotations(groups, selectedId) {
   const annotations = [];
   for (const group of groups) {
     const clustered = [];
@@ -80,6 +87,16 @@ export function buildAnnotations(groups, selectedId) {
     if (clustered.length > 1) annotations.push(buildClusterAnnotation(clustered));
   }
   return annotations;
+}
+
+/** Returns the annotations to mount on a screen of `screenSize` whose camera shows `bounds` at `zoom`. */
+export function selectAnnotations(markers, { bounds, zoom, screenSize: { width, height }, selectedId }) {
+  const mountedSize = { width: width * MOUNTED_AREA_SCALE, height: height * MOUNTED_AREA_SCALE };
+  const mountedBounds = getBoundsAtZoom(getBoundsCenter(bounds), zoom, mountedSize);
+  const mountedMarkers = markers.filter((marker) => isInBounds(marker, mountedBounds));
+  // Half steps keep the clusters as they are through a pan, which changes the reported zoom slightly.
+  const clusterZoom = Math.max(Math.round(zoom * 2) / 2, 0);
+  return buildAnnotations(clusterMarkers(mountedMarkers, clusterZoom), selectedId);
 }
 
 /** Returns the zoom level at which a tap opens a cluster of `markers`, or null if they share a position. */

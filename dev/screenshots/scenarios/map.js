@@ -1,8 +1,16 @@
 import { HOUR_MS } from '../../../functions/shared/durations.js';
 
-async function dragMapEast(page) {
+const MAX_DRAG_COUNT = 30;
+
+function waitUntilLoaded(page) {
+  return page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+}
+
+async function zoomOutAndDrag(page) {
   const y = page.viewportSize().height * 0.45;
   await page.mouse.move(20, y);
+  await page.mouse.wheel(0, 1000);
+  await page.waitForTimeout(300);
   await page.mouse.down();
   await page.mouse.move(260, y, { steps: 3 });
   await page.mouse.up();
@@ -16,6 +24,7 @@ function pressMarker(page, name) {
 export async function captureMap({ open }) {
   const { page, capture, press, waitForText, setOnline } = await open();
   await waitForText(/\d+ on right now/);
+  await waitUntilLoaded(page);
   await capture('map-now');
 
   await press(/on right now/);
@@ -30,6 +39,7 @@ export async function captureMap({ open }) {
   await capture('map-day-picker');
   await press(/^Sunday/, 'radio');
   await press('Bars');
+  await waitUntilLoaded(page);
   await capture('map-day-and-category');
 
   await press(/^Filters/);
@@ -45,24 +55,20 @@ export async function captureMap({ open }) {
 
 export async function captureFirstLaunch({ open, seed }) {
   const city = await seed.addCity();
-  const { capture, press, waitForText, setOnline } = await open({
+  const { capture, press, waitForText } = await open({
     preferences: { homeCityId: city.id, hasSeenLocationIntro: false },
     location: { permission: 'undetermined', promptAnswer: 'denied' },
   });
-  await waitForText('See what’s on around you');
+  await waitForText('What’s on near you');
   await capture('map-location-intro');
 
   await press('Continue');
   await waitForText('Nothing on here yet');
   await capture('map-empty-location-denied');
-
-  await setOnline(false);
-  await press('Coffee');
-  await capture('map-offline-empty');
 }
 
 export async function captureLongContent({ open, seed, nowMs }) {
-  const city = await seed.addCity({ bounds: { north: 29.96, south: 29.955, east: -90.064, west: -90.067 } });
+  const city = await seed.addCity();
   const [business, neighbor] = await Promise.all([
     seed.addBusiness(city, {
       id: `a-${city.id}`,
@@ -91,7 +97,11 @@ export async function captureLongContent({ open, seed, nowMs }) {
   await capture('map-long-preview');
   await press('Close preview');
 
-  for (let dragCount = 0; dragCount < 3; dragCount += 1) await dragMapEast(page);
-  await waitForText('isn’t in this area yet');
+  const coverageMessage = 'isn’t in this area yet';
+  for (let dragCount = 0; dragCount < MAX_DRAG_COUNT; dragCount += 1) {
+    if (await page.getByText(coverageMessage).isVisible()) break;
+    await zoomOutAndDrag(page);
+  }
+  await waitForText(coverageMessage);
   await capture('map-outside-coverage');
 }
