@@ -11,6 +11,13 @@ const SETTLE_DELAY_MS = 700;
 
 const THEMES_BY_DEVICE = { regular: ['light', 'dark'], small: ['light'] };
 
+// Playwright scrolls a control into view even inside a clipped view, which a phone cannot do.
+function resetClippedScroll() {
+  for (const element of document.querySelectorAll('div')) {
+    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+  }
+}
+
 /**
  * Runs `scenario({ open, seed, firestore, nowMs })`. `open(options)` resolves to the controls of
  * `openPreview` and `capture(name)`, which saves the current screen in each theme.
@@ -25,6 +32,7 @@ export async function runScenario(browser, scenario, { deviceName, nowMs }) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(() => document.fonts.ready.then(() => {}));
       await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.evaluate(resetClippedScroll);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${name}.${deviceName === 'small' ? 'small' : colorScheme}.png`),
       });
