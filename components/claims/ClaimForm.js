@@ -5,8 +5,8 @@ import { useSubmitClaim } from '../../hooks/useClaims';
 import { getClaimantDefaults } from '../../utils/claims';
 import Card from '../ui/Card';
 import Screen from '../ui/Screen';
-import SubmitButton from '../ui/SubmitButton';
 import ClaimantFields from './ClaimantFields';
+import ClaimFormFooter from './ClaimFormFooter';
 import ListingRow from './ListingRow';
 import RejectionNotice from './RejectionNotice';
 
@@ -22,7 +22,9 @@ export default function ClaimForm({ business, previousClaim }) {
     <Screen
       overline="Always free"
       title="Claim your listing"
-      footer={<SubmitButton label="Submit claim" mutation={mutation} onPress={submitForm} />}
+      footer={
+        <ClaimFormFooter errors={formState.errors} label="Submit claim" mutation={mutation} onPress={submitForm} />
+      }
     >
       <Card isList>
         <ListingRow business={business} />

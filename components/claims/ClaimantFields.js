@@ -31,7 +31,6 @@ export default function ClaimantFields({ control }) {
         name="phone"
         label="Business phone"
         hint="A moderator may call to confirm that it’s you."
-        placeholder="(504) 555-0142"
         inputMode="tel"
         autoComplete="tel"
       />

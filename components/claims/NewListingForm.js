@@ -7,8 +7,8 @@ import { useSimilarListings, useSubmitClaim } from '../../hooks/useClaims';
 import { getClaimantDefaults, getListingDefaults, getStoredPosition } from '../../utils/claims';
 import AppText from '../ui/AppText';
 import Screen from '../ui/Screen';
-import SubmitButton from '../ui/SubmitButton';
 import ClaimantFields from './ClaimantFields';
+import ClaimFormFooter from './ClaimFormFooter';
 import ListingFields from './ListingFields';
 import RejectionNotice from './RejectionNotice';
 import SimilarListings from './SimilarListings';
@@ -51,7 +51,8 @@ export default function NewListingForm({ city, name, previousClaim }) {
       overline={city.name}
       title="Add your business"
       footer={
-        <SubmitButton
+        <ClaimFormFooter
+          errors={formState.errors}
           label="Submit for review"
           mutation={mutation}
           isDisabled={similar.isLoading}

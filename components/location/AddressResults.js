@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../../constants/layout';
@@ -44,20 +44,26 @@ export default function AddressResults({ city, query, onSelect, onDropPin }) {
   }
 
   return (
-    <KeyboardAwareScrollView
-      keyboardShouldPersistTaps="handled"
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}
-    >
-      <QueryView query={searchQuery} skeleton={<SkeletonRows rowCount={2} />} isCompact>
-        {renderResults}
-      </QueryView>
-      {!searchQuery.isLoading && (
-        <Card isList>
-          <ListRow icon="pin" title="Drop a pin instead" subtitle={`Keep “${query}” as its name`} onPress={onDropPin} />
-        </Card>
-      )}
-    </KeyboardAwareScrollView>
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+      <KeyboardAwareScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}
+      >
+        <QueryView query={searchQuery} skeleton={<SkeletonRows rowCount={2} />} isCompact>
+          {renderResults}
+        </QueryView>
+        {!searchQuery.isLoading && (
+          <Card isList>
+            <ListRow
+              icon="pin"
+              title="Drop a pin instead"
+              subtitle={`Keep “${query}” as its name`}
+              onPress={onDropPin}
+            />
+          </Card>
+        )}
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
