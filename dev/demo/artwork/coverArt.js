@@ -8,8 +8,9 @@ import {
   drawGround,
 } from './backdrops.js';
 import { DRINK_SUBJECTS } from './drinkScenes.js';
-import { FOOD_SUBJECTS, PLATED_SUBJECTS } from './foodScenes.js';
+import { FOOD_SUBJECTS } from './foodScenes.js';
 import { MUSIC_SUBJECTS } from './musicScenes.js';
+import { PLATED_SUBJECTS } from './platedScenes.js';
 import { GOLD, HEIGHT, WIDTH, drawCircle, drawRect, groupShapes } from './shapes.js';
 import { STREET_SUBJECTS } from './streetScenes.js';
 

@@ -8,6 +8,9 @@ export const HEIGHT = 900;
 export const INK = '#1B1433';
 export const CREAM = '#FFF4DF';
 export const GOLD = '#FFC24B';
+export const GREEN = '#6DBB45';
+export const RED = '#E0402A';
+export const CRUST = '#E3A04A';
 
 export function repeatShape(count, drawShape) {
   return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
@@ -62,5 +65,12 @@ export function drawCitrusWheel(x, y, radius, color) {
 export function drawSteam(y) {
   return repeatShape(3, (index) =>
     strokePath(`M${index * 70 - 70} ${y - (index % 2) * 24}q-34 -40 0 -76t0 -76`, '#FFFFFF', 14, 0.4),
+  );
+}
+
+export function drawShrimp() {
+  return (
+    strokePath('M-34 20a38 38 0 1 1 62 12', '#FF8F6B', 30) +
+    strokePath('M-34 -8l-14 -6M0 -34v-16M32 -14l14 -8', CREAM, 5)
   );
 }
