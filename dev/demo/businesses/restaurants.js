@@ -112,7 +112,7 @@ export const RESTAURANTS = [
   },
   {
     name: 'Étouffée Étage',
-    address: '921 Dumaine St',
+    address: '641 Burgundy St',
     tags: ['cajun', 'crawfish', 'balcony'],
     hours: 'We-Su 16:00-23:00',
     photos: ['gumbo', 'crawfish'],
