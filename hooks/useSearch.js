@@ -3,24 +3,26 @@ import { useMemo } from 'react';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { createSearchIndex, searchListings } from '../functions/shared/search';
 import { isSearchable } from '../functions/shared/searchQuery';
-import { listLoadedBusinesses } from '../services/loadedBusinesses';
+import { SAVED_AREA_KEY, listLoadedBusinesses } from '../services/loadedBusinesses';
 import { searchCity } from '../services/searchService';
 import { mergeResults, narrowResults } from '../utils/searchResults';
+import useCachedData from './useCachedData';
 import useDebouncedValue from './useDebouncedValue';
 import useIsOnline from './useIsOnline';
 
 const DEBOUNCE_DELAY_MS = 250;
 
 const searchKeys = {
-  localIndex: (cityId) => ['searchIndex', cityId],
+  localIndex: (cityId, bounds) => ['searchIndex', cityId, bounds],
   city: (cityId, query) => ['search', cityId, query],
 };
 
-/** Indexes the map's businesses once per screen, after its first render. */
+/** Indexes the map's businesses after the first render, and again only if the map's area changes. */
 function useLocalIndex(cityId) {
   const queryClient = useQueryClient();
+  const bounds = useCachedData(SAVED_AREA_KEY, (savedArea) => savedArea.bounds);
   return useQuery({
-    queryKey: searchKeys.localIndex(cityId),
+    queryKey: searchKeys.localIndex(cityId, bounds),
     queryFn: () =>
       createSearchIndex(
         listLoadedBusinesses(queryClient)

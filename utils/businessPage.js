@@ -1,4 +1,4 @@
-import { formatDate, formatInstant, getServiceDate, getWeekday } from '../functions/shared/cityTime';
+import { addDays, formatDate, formatInstant, getServiceDate, getWeekday } from '../functions/shared/cityTime';
 import { formatClockRange } from '../functions/shared/formatting';
 import { WEEKDAY_LABELS } from '../functions/shared/labels';
 import { isOnClosedDate } from '../functions/shared/occurrences';
@@ -30,8 +30,10 @@ export function splitSpecials({ upcomingItems, timezone }, nowMs) {
 export function listSeriesEntries(items, business) {
   const isCancelled = (item) => item.status === 'cancelled';
   const isOff = (item) => isCancelled(item) || isOnClosedDate(business, item, business.timezone);
-  const describeSkipped = (item) =>
-    `${isCancelled(item) ? 'Cancelled' : 'Closed'} on ${formatInstant(item.startMs, business.timezone, 'MMM D')}`;
+  const describeSkipped = (item) => {
+    const dateLabel = formatInstant(item.startMs, business.timezone, 'MMM D');
+    return isCancelled(item) ? `${dateLabel} is cancelled` : `Closed on ${dateLabel}`;
+  };
   return groupBySeries(items)
     .map((series) => {
       const item = series.find((occurrence) => !isOff(occurrence)) ?? series[0];
@@ -41,15 +43,19 @@ export function listSeriesEntries(items, business) {
 }
 
 /** Lists `{ dayLabel, periodLabels }` for 7 days, starting with the current service day. */
-export function listWeeklyHours({ hours, timezone }, nowMs) {
-  const today = getWeekday(getServiceDate(nowMs, timezone));
+export function listWeeklyHours({ hours, closedDates, timezone }, nowMs) {
+  const today = getServiceDate(nowMs, timezone);
   return Array.from({ length: DAYS_PER_WEEK }, (_, offset) => {
-    const weekday = (today + offset) % DAYS_PER_WEEK;
+    const date = addDays(today, offset);
+    const weekday = getWeekday(date);
+    const dayLabel = WEEKDAY_LABELS[weekday];
+    if (closedDates.includes(date)) return { dayLabel, periodLabels: [`Closed on ${formatDate(date, 'MMM D')}`] };
+
     const periodLabels = hours
       .filter(({ day }) => day === weekday)
       .sort((first, second) => first.open.localeCompare(second.open))
       .map(({ open, close }) => (open === close ? 'Open 24 hours' : formatClockRange(open, close)));
-    return { dayLabel: WEEKDAY_LABELS[weekday], periodLabels: periodLabels.length > 0 ? periodLabels : ['Closed'] };
+    return { dayLabel, periodLabels: periodLabels.length > 0 ? periodLabels : ['Closed'] };
   });
 }
 

@@ -1,5 +1,6 @@
 import { getBusinessPosition } from '../functions/shared/businesses';
-import { formatCover } from '../functions/shared/formatting';
+import { formatCover, joinDetails } from '../functions/shared/formatting';
+import { EVENT_TYPE_LABELS } from '../functions/shared/labels';
 import { createSearchIndex, searchListings } from '../functions/shared/search';
 import { groupBySeries } from '../functions/shared/series';
 import { findCurrentOrNextOccurrence } from '../functions/shared/specials';
@@ -37,7 +38,7 @@ function listSpecialMatches({ business, specials }, nowMs) {
 function listEventMatches({ business, events }, nowMs) {
   return groupBySeries(events.filter(({ endMs }) => endMs > nowMs)).map(([event]) => ({
     item: event,
-    detail: formatCover(event.cover),
+    detail: joinDetails(EVENT_TYPE_LABELS[event.type], formatCover(event.cover)),
     location: getEventLocation(event, business),
     startMs: event.startMs,
     status: getEventStatus(event, business, nowMs),

@@ -166,6 +166,25 @@ describe('sharing', () => {
     expect(Share.share).toHaveBeenCalledWith({ message: expectedLines.join('\n') });
   });
 
+  test('a day of the schedule is shared with a link for each event', async () => {
+    const user = await seed.addUser(city);
+    const event = await seed.addEvent(business, { startMs: TONIGHT_MS, endMs: TONIGHT_MS + 2 * HOUR_MS, cover: 10 });
+    await seed.addSavedEvent(user, event, business);
+    await renderApp({ city, user, nowMs: NOW_MS });
+    await press('Schedule', 'tab');
+
+    await press(/^Share /);
+
+    const expectedLines = [
+      `My plans for ${formatDate(getDateAhead(1), 'dddd, MMM D')}`,
+      '',
+      'Gulf Coast trivia at The Copper Pelican',
+      '9 – 11 PM · $10',
+      `${getWebBaseUrl()}/event/${event.id}`,
+    ];
+    expect(Share.share).toHaveBeenCalledWith({ message: expectedLines.join('\n') });
+  });
+
   test('a shared business link opens its page on a cold start, above the map', async () => {
     await openBusiness();
     await press('Share');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { signOut } from 'firebase/auth';
 import { DAY_MS } from '../../functions/shared/durations';
 import { fillField, press, waitForPersistedText, waitForRemoval } from '../support/interactions';
 import { renderApp, seed } from '../support/renderApp';
@@ -36,6 +37,19 @@ test('a search that led somewhere is offered again after a restart', async () =>
   await press('tujagues');
 
   expect(await screen.findByRole('button', { name: "Tujague's" })).toBeOnTheScreen();
+});
+
+test('signing out clears the recent searches', async () => {
+  const app = await renderApp({ city, user: await seed.addUser(city) });
+  await searchFor('tujagues');
+  await press("Tujague's");
+  await press('Back');
+  await press('Clear search');
+  await screen.findByText('Recent');
+
+  await signOut(app.dependencies.firebase.auth);
+
+  await waitForRemoval('Recent');
 });
 
 test('an event past the map’s 14 days is found', async () => {

@@ -6,7 +6,6 @@ import { describeBusiness } from '../../functions/shared/descriptions';
 import { formatDistance, joinDetails } from '../../functions/shared/formatting';
 import useExternalActions from '../../hooks/useExternalActions';
 import { useUserPosition } from '../../hooks/useLocation';
-import { useReport } from '../../hooks/useReport';
 import { measureDistanceMeters } from '../../utils/businessLocation';
 import { describeClosedDates } from '../../utils/businessPage';
 import { getBusinessStatus } from '../../utils/statusLabels';
@@ -16,7 +15,6 @@ import FollowButton from '../following/FollowButton';
 import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import Card from '../ui/Card';
-import ListRow from '../ui/ListRow';
 import SavedDataBanner from '../ui/SavedDataBanner';
 import Section from '../ui/Section';
 import ActionPair from './ActionPair';
@@ -29,13 +27,13 @@ import HoursCard from './HoursCard';
 import LiveBanner from './LiveBanner';
 import MediaSections from './MediaSections';
 import PopupsSection from './PopupsSection';
+import ReportRow from './ReportRow';
 import SpecialsSections from './SpecialsSections';
 
 /** `query` is the result of `useBusinessPage`, with a business. */
 export default function BusinessPage({ query }) {
   const business = query.data;
   const nowMs = useNowMs();
-  const openReport = useReport();
   const { shareBusiness } = useExternalActions();
   const [areHoursExpanded, setAreHoursExpanded] = useState(false);
   const position = getBusinessPosition(business, nowMs);
@@ -88,12 +86,10 @@ export default function BusinessPage({ query }) {
       <ClaimCard business={business} />
       <Card isList>
         <BusinessPreferenceRows business={business} />
-        <ListRow
-          icon="flag"
+        <ReportRow
           title="Report this place"
-          aria-label="Report this place"
-          subtitle="Wrong details, closed for good or a wrong owner"
-          onPress={() => openReport({ businessId: business.id, targetType: 'business', targetId: business.id })}
+          subtitle="Wrong details or owner, or closed"
+          report={{ businessId: business.id, targetType: 'business', targetId: business.id }}
         />
       </Card>
     </CoverScreen>

@@ -7,9 +7,12 @@ import Gradient from '../ui/Gradient';
 import Icon from '../ui/Icon';
 import Photo from '../ui/Photo';
 
-const HEIGHT_RATIO = { withPhoto: 0.38, withoutPhoto: 0.3 };
 const STRAIGHT_DOWN = { x: 0, y: 1 };
 const { background: SHADE } = darkColors;
+
+// A photo can be white under the text, so it needs a darker shade than a category's gradient.
+const PHOTO_LAYOUT = { heightRatio: 0.38, shadeColors: [`${SHADE}00`, `${SHADE}B3`, `${SHADE}F2`] };
+const GRADIENT_LAYOUT = { heightRatio: 0.3, shadeColors: [`${SHADE}00`, `${SHADE}40`, `${SHADE}A6`] };
 
 /**
  * A photo, or the category's gradient and icon, under `title` and `children`. It is dark in both
@@ -18,27 +21,26 @@ const { background: SHADE } = darkColors;
 export default function CoverHero({ category, icon, photoPath, title, topInset, onLayout, children }) {
   const { height } = useWindowDimensions();
   const categoryStyle = CATEGORY_STYLES[category];
-  const minHeight = height * (photoPath ? HEIGHT_RATIO.withPhoto : HEIGHT_RATIO.withoutPhoto);
+  const { heightRatio, shadeColors } = photoPath ? PHOTO_LAYOUT : GRADIENT_LAYOUT;
 
   return (
     <Gradient
       colors={[categoryStyle.color, categoryStyle.gradientEnd]}
       onLayout={onLayout}
-      style={[styles.hero, { minHeight, paddingTop: topInset }]}
+      style={[styles.hero, { minHeight: height * heightRatio, paddingTop: topInset }]}
     >
-      <Icon name={icon ?? categoryStyle.icon} size={170} color="translucent" style={styles.watermark} />
-      {photoPath && <Photo path={photoPath} style={StyleSheet.absoluteFill} />}
-      <Gradient
-        colors={[`${SHADE}80`, `${SHADE}00`]}
-        end={STRAIGHT_DOWN}
-        style={[styles.topShade, { height: topInset }]}
-      />
-      <Gradient
-        colors={[`${SHADE}00`, `${SHADE}B3`, `${SHADE}F2`]}
-        locations={[0, 0.45, 1]}
-        end={STRAIGHT_DOWN}
-        style={styles.text}
-      >
+      <Icon name={icon ?? categoryStyle.icon} size={150} color="translucent" style={styles.watermark} />
+      {photoPath && (
+        <>
+          <Photo path={photoPath} style={StyleSheet.absoluteFill} />
+          <Gradient
+            colors={[`${SHADE}80`, `${SHADE}00`]}
+            end={STRAIGHT_DOWN}
+            style={[styles.topShade, { height: topInset }]}
+          />
+        </>
+      )}
+      <Gradient colors={shadeColors} locations={[0, 0.45, 1]} end={STRAIGHT_DOWN} style={styles.text}>
         <AppText role="heading" variant="title" color="onBrand">
           {title}
         </AppText>
@@ -55,7 +57,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
-  watermark: { position: 'absolute', right: 20, bottom: 24, transform: [{ rotate: '-12deg' }] },
+  watermark: { position: 'absolute', right: 12, bottom: 0, transform: [{ rotate: '-12deg' }] },
   topShade: { position: 'absolute', top: 0, left: 0, right: 0 },
   text: { marginTop: -40, paddingTop: 56, paddingBottom: 16, paddingHorizontal: SCREEN_PADDING + 4, gap: 4 },
   details: { gap: 4 },

@@ -42,7 +42,7 @@ export default function DatedRow({ occurrence, timezone, title, details, status,
             </AppText>
           )}
           {Boolean(notice) && (
-            <AppText variant="status" color="error">
+            <AppText variant="status" color="warning">
               {notice}
             </AppText>
           )}

@@ -3,7 +3,6 @@ import { useNowMs } from '../../contexts/ClockContext';
 import { joinDetails } from '../../functions/shared/formatting';
 import { EVENT_TYPE_LABELS } from '../../functions/shared/labels';
 import useExternalActions from '../../hooks/useExternalActions';
-import { useReport } from '../../hooks/useReport';
 import { useIsEventSaved } from '../../hooks/useSavedEvents';
 import { getEventLocation } from '../../utils/businessLocation';
 import { getEventStatus } from '../../utils/itemStatus';
@@ -11,19 +10,18 @@ import ActionPair from '../business/ActionPair';
 import CoverScreen from '../business/CoverScreen';
 import HeroStatus from '../business/HeroStatus';
 import HiddenBanner from '../business/HiddenBanner';
+import ReportRow from '../business/ReportRow';
 import EventPlanningRows from '../schedule/EventPlanningRows';
 import SaveButton from '../schedule/SaveButton';
 import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import Card from '../ui/Card';
-import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
 import EventFactsCard from './EventFactsCard';
 import OtherDatesSection from './OtherDatesSection';
 
 export default function EventPage({ event, business, isShowingSavedData }) {
   const nowMs = useNowMs();
-  const openReport = useReport();
   const isSaved = useIsEventSaved(event.id);
   const { shareEvent } = useExternalActions();
   const location = getEventLocation(event, business);
@@ -67,12 +65,10 @@ export default function EventPage({ event, business, isShowingSavedData }) {
       <EventPlanningRows event={event} business={business} />
       {Boolean(event.seriesId) && <OtherDatesSection event={event} business={business} />}
       <Card isList>
-        <ListRow
-          icon="flag"
+        <ReportRow
           title="Report this event"
-          aria-label="Report this event"
           subtitle="Wrong details, or it isn’t happening"
-          onPress={() => openReport({ businessId: business.id, targetType: 'event', targetId: event.id })}
+          report={{ businessId: business.id, targetType: 'event', targetId: event.id }}
         />
       </Card>
     </CoverScreen>

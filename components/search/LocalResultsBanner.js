@@ -7,7 +7,7 @@ export default function LocalResultsBanner({ onRetry }) {
     <Banner
       icon="cloud-offline"
       title={isOnline ? 'We couldn’t search the whole city' : 'Showing saved data'}
-      message="These results are from the areas you’ve seen on the map."
+      message="These results are from the area you last saw on the map."
       action={isOnline && { label: 'Try again', onPress: onRetry }}
     />
   );

@@ -69,7 +69,7 @@ export default function SearchScreen({ navigation, route }) {
         <SearchField
           autoFocus
           label="Search the city"
-          placeholder="Places, deals, neighborhoods"
+          placeholder="Place, deal or area"
           value={text}
           onChangeText={setText}
           onSubmitEditing={commitQuery}

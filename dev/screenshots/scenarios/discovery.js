@@ -121,7 +121,7 @@ export async function captureBusinessStates({ open, seed, nowMs }) {
   const app = await open({ preferences: { homeCityId: city.id } });
 
   await app.navigate('Business', { businessId: business.id });
-  await app.waitForText('Cancelled on');
+  await app.waitForText('is cancelled');
   await app.capture('business-long');
   await scrollToHeading(app, 'Upcoming events');
   await app.capture('business-exceptions');
