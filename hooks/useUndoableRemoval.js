@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
-import { getErrorMessage } from '../utils/errors';
+import { OFFLINE_MESSAGE, getErrorMessage } from '../utils/errors';
 import { playSelectionHaptic } from '../utils/haptics';
+import useIsOnline from './useIsOnline';
 import useToast from './useToast';
 import useWrite from './useWrite';
 
@@ -9,6 +10,7 @@ import useWrite from './useWrite';
  * shows a toast whose Undo calls `restore(firebase, model)`. A failure of either replaces the toast.
  */
 export default function useUndoableRemoval({ remove, restore }) {
+  const isOnline = useIsOnline();
   const showToast = useToast();
   const onError = (error) => showToast(getErrorMessage(error), { isError: true });
   const { mutate: removeModel } = useWrite(remove, { onError });
@@ -16,10 +18,14 @@ export default function useUndoableRemoval({ remove, restore }) {
 
   return useCallback(
     (model, message) => {
+      if (!isOnline) {
+        showToast(OFFLINE_MESSAGE, { icon: 'cloud-offline' });
+        return;
+      }
       playSelectionHaptic();
       removeModel(model);
       showToast(message, { actionLabel: 'Undo', onAction: () => restoreModel(model) });
     },
-    [removeModel, restoreModel, showToast],
+    [isOnline, removeModel, restoreModel, showToast],
   );
 }

@@ -3,6 +3,7 @@ import { DAY_MS } from '../functions/shared/durations';
 import { UPCOMING_ITEM_DAYS } from '../functions/shared/limits';
 import { listOccurrences } from './map/markers';
 import { summarizeMarker } from './map/markerText';
+import { getOccurrenceStatus } from './statusLabels';
 
 // The keys are in display order.
 const SECTION_TITLES = {
@@ -30,8 +31,11 @@ function buildFollowRow(follow, timeWindow, nowMs) {
 
   const { state, occurrences } = getActivity(business, timeWindow, nowMs);
   const { text, status } = summarizeMarker({ business, state, occurrences }, nowMs);
-  const startMs = state === 'scheduled' ? occurrences[0].startMs : 0;
-  return { key: id, type: 'follow', follow, state, startMs, name: business.name, text, status };
+  const row = { key: id, type: 'follow', follow, state, startMs: 0, name: business.name, text, status };
+  if (state !== 'scheduled') return row;
+  // The map omits today's name, which this list needs beside other days.
+  const [occurrence] = occurrences;
+  return { ...row, startMs: occurrence.startMs, status: getOccurrenceStatus(occurrence, nowMs, business.timezone) };
 }
 
 /**

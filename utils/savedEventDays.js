@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, formatDate, getServiceDate, getWeekday } from '../functions/shared/cityTime';
-import { formatRelativeDay } from '../functions/shared/formatting';
+import { formatCount, formatRelativeDay } from '../functions/shared/formatting';
 
 const STRIP_DAY_COUNT = 7;
 
@@ -77,11 +77,11 @@ export function findShareableDay({ upcomingDays }, selectedDate, nowMs) {
   return day && { date: day.date, savedEvents: day.savedEvents.filter(isShareable) };
 }
 
-/** '4 saved this weekend', '12 saved' or 'Nothing coming up' */
+/** '4 saved this weekend', '12 saved events' or 'Nothing coming up' */
 export function summarizeSchedule({ today, upcomingDays }) {
   const eventCount = upcomingDays.reduce((count, { savedEvents }) => count + savedEvents.length, 0);
   if (eventCount === 0) return 'Nothing coming up';
   const sunday = addDays(today, (7 - getWeekday(today)) % 7);
   const isWeekendOnly = upcomingDays.every(({ date }) => date <= sunday && countDaysBetween(date, sunday) <= 2);
-  return `${eventCount.toLocaleString('en-US')} saved${isWeekendOnly ? ' this weekend' : ''}`;
+  return isWeekendOnly ? `${eventCount} saved this weekend` : formatCount(eventCount, 'saved event');
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 import { waitForPendingWrites } from 'firebase/firestore';
 import { press, waitForPersistedText } from '../support/interactions';
@@ -51,6 +51,16 @@ describe('with 2 saved events persisted', () => {
 
     await expectBothEvents();
     expect(screen.getByText('Updated 3 days ago')).toBeOnTheScreen();
+  });
+
+  test('a swipe offline removes neither, and says why', async () => {
+    await app.setOnline(false);
+    await press('Schedule', 'tab');
+
+    fireEvent(await screen.findByText('Karaoke'), 'swipeableOpen');
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    await expectBothEvents();
   });
 
   test('another account on the device sees neither', async () => {

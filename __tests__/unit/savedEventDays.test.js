@@ -119,7 +119,7 @@ test('the shared day is the first with an event still to attend', () => {
 
 test.each([
   [['2027-01-15 21:00', '2027-01-17 12:00'], '2 saved this weekend'],
-  [['2027-01-15 21:00', '2027-01-18 12:00'], '2 saved'],
+  [['2027-01-15 21:00', '2027-01-18 12:00'], '2 saved events'],
   [['2027-01-14 21:00'], 'Nothing coming up'],
 ])('the summary of events at %j is "%s"', (startTimes, expectedSummary) => {
   const savedEvents = startTimes.map((startTime) => buildSavedEvent(startTime, startTime));

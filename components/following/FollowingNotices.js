@@ -2,6 +2,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
 import Banner from '../ui/Banner';
 import SavedDataBanner from '../ui/SavedDataBanner';
+import WriteStatus from '../ui/WriteStatus';
 
 /** The offline banner of `query`, and a notice when this device cannot show live alerts. */
 export default function FollowingNotices({ query }) {
@@ -24,10 +25,12 @@ export default function FollowingNotices({ query }) {
           style={styles.notice}
         />
       )}
+      <WriteStatus style={styles.status} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { marginBottom: 10 },
+  status: { marginBottom: 10, marginLeft: 4 },
 });

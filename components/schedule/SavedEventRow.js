@@ -6,7 +6,6 @@ import { MAX_CONTROL_FONT_SCALE } from '../../constants/layout';
 import { useNowMs } from '../../contexts/ClockContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatCover, formatTime, joinDetails } from '../../functions/shared/formatting';
-import useIsOnline from '../../hooks/useIsOnline';
 import { getSavedEventStatus } from '../../utils/savedEventStatus';
 import BusinessThumbnail from '../business/BusinessThumbnail';
 import AppText from '../ui/AppText';
@@ -15,14 +14,13 @@ import Icon from '../ui/Icon';
 import SwipeToRemove from './SwipeToRemove';
 
 const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove from Schedule' }];
-const TIME_COLUMN_WIDTH = 76;
+const TIME_COLUMN_WIDTH = 82;
 const MIN_WIDTH_WITH_THUMBNAIL = 340;
 
 function SavedEventRow({ savedEvent, leadMinutes, onRemove }) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const status = getSavedEventStatus(savedEvent, leadMinutes, useNowMs());
   const { id, eventId, title, businessName, category, type, photoUrl, timezone } = savedEvent;
   const startTime = formatTime(savedEvent.startMs, timezone);
@@ -42,12 +40,12 @@ function SavedEventRow({ savedEvent, leadMinutes, onRemove }) {
         </AppText>
       </View>
       <View style={styles.fill}>
-        <SwipeToRemove itemId={id} isEnabled={isOnline} onRemove={removeEvent}>
+        <SwipeToRemove itemId={id} onRemove={removeEvent}>
           <Card
             aria-label={[title, businessName, `${startTime} ${endTime}`, cover, status.label]
               .filter(Boolean)
               .join(', ')}
-            accessibilityActions={isOnline ? REMOVE_ACTIONS : []}
+            accessibilityActions={REMOVE_ACTIONS}
             onAccessibilityAction={removeEvent}
             onPress={() => navigation.navigate('Event', { eventId })}
             style={[

@@ -24,6 +24,6 @@ export default function ScheduleSkeleton() {
 const styles = StyleSheet.create({
   list: { paddingTop: 8, paddingLeft: 4, gap: 12 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  times: { width: 76, gap: 8 },
+  times: { width: 82, gap: 8 },
   card: { flex: 1 },
 });

@@ -28,27 +28,28 @@ function renderRemoveAction(progress, translation) {
 }
 
 /** Calls `onRemove` when the row is swiped to the left. `itemId` tells a recycled row that its item changed. */
-export default function SwipeToRemove({ itemId, isEnabled, onRemove, children }) {
+export default function SwipeToRemove({ itemId, onRemove, children }) {
+  const { colors } = useTheme();
   const swipeableRef = useRef(null);
 
   useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   const handleOpen = useCallback(() => {
     onRemove();
-    // The row stays mounted if the removal is refused.
+    // The row stays mounted offline, and if the removal is refused.
     swipeableRef.current?.close();
   }, [onRemove]);
 
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
-      enabled={isEnabled}
       rightThreshold={REMOVAL_DISTANCE}
       overshootRight={false}
       animationOptions={SPRING_OPTIONS}
       renderRightActions={renderRemoveAction}
       onSwipeableOpen={handleOpen}
       containerStyle={styles.container}
+      childrenContainerStyle={[styles.backing, { backgroundColor: colors.background }]}
     >
       {children}
     </ReanimatedSwipeable>
@@ -57,6 +58,8 @@ export default function SwipeToRemove({ itemId, isEnabled, onRemove, children })
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
+  // Keeps the action from showing through a pressed, translucent row.
+  backing: { borderRadius: RADIUS.medium },
   action: {
     flex: 1,
     paddingRight: 18,

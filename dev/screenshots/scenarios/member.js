@@ -30,6 +30,17 @@ async function createContext({ seed, firestore, nowMs }) {
   return { city, user, pelican, addBusiness, addEvent, addSavedEvent };
 }
 
+/** Drags the button `name` to the left with a finger, and resolves to a function that lifts it. */
+async function startSwipe(page, name) {
+  const box = await page.getByRole('button', { name }).boundingBox();
+  const devTools = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const getTouchPoints = (distance) => [{ x: box.x + box.width - 20 - distance, y: box.y + box.height / 2 }];
+  await sendTouch('touchStart', getTouchPoints(0));
+  for (let distance = 20; distance <= 160; distance += 20) await sendTouch('touchMove', getTouchPoints(distance));
+  return () => sendTouch('touchEnd', []);
+}
+
 export async function captureSchedule(scenario) {
   const { user, pelican, addBusiness, addSavedEvent } = await createContext(scenario);
   const [yard, heron, boilClub, parlor] = await Promise.all([
@@ -69,13 +80,11 @@ export async function captureSchedule(scenario) {
   await app.page.mouse.wheel(0, 3000);
   await app.capture('schedule-past');
   await app.page.mouse.wheel(0, -3000);
+  await app.page.getByRole('button', { name: /^Makers market/ }).hover();
 
-  const card = await app.page.getByRole('button', { name: /^Makers market/ }).boundingBox();
-  await app.page.mouse.move(card.x + card.width - 20, card.y + 30);
-  await app.page.mouse.down();
-  await app.page.mouse.move(card.x + card.width - 160, card.y + 30, { steps: 10 });
+  const endSwipe = await startSwipe(app.page, /^Makers market/);
   await app.capture('schedule-swipe');
-  await app.page.mouse.up();
+  await endSwipe();
   await app.waitForText('Removed Makers market');
   await app.capture('schedule-undo');
   await app.page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
