@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { WriteBatch } from 'firebase-admin/firestore';
-import sharp from 'sharp';
 import { PASSKEY_RP_ID } from '../../dev/settings';
 import { createAuthenticator } from '../support/authenticator';
+import { createImage } from '../support/images';
 import { setUpLiveServer } from '../support/liveServer';
 
 const server = setUpLiveServer();
@@ -15,8 +15,7 @@ let member;
 let moderator;
 
 beforeAll(async () => {
-  const image = sharp({ create: { width: 400, height: 400, channels: 3, background: 'purple' } });
-  base64 = (await image.jpeg().toBuffer()).toString('base64');
+  base64 = (await createImage().jpeg().toBuffer()).toString('base64');
 });
 
 beforeEach(async () => {

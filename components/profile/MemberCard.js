@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { MAX_CONTROL_FONT_SCALE } from '../../constants/layout';
 import { useEmail } from '../../hooks/useAccount';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import IconButton from '../ui/IconButton';
 import Skeleton from '../ui/Skeleton';
 import Avatar from './Avatar';
-
-// The card does not scroll, so its height is bounded.
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 
 export default function MemberCard({ profile, isLoading }) {
   const navigation = useNavigation();
@@ -23,11 +19,9 @@ export default function MemberCard({ profile, isLoading }) {
         {isLoading ? (
           <Skeleton width="60%" height={18} style={styles.skeleton} />
         ) : (
-          <AppText variant="section" {...LINE_PROPS}>
-            {displayName ?? 'Welcome'}
-          </AppText>
+          <AppText variant="section">{displayName ?? 'Welcome'}</AppText>
         )}
-        <AppText color="textMuted" {...LINE_PROPS}>
+        <AppText color="textMuted" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </AppText>
       </View>

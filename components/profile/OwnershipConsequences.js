@@ -5,7 +5,7 @@ import Section from '../ui/Section';
 
 const SOLE_OWNER_ROW = {
   iconColor: 'error',
-  subtitle: 'Becomes unclaimed, and loses its specials, photos and upcoming events and stops. The listing stays.',
+  subtitle: 'Becomes unclaimed. The listing stays, without its specials, photos and upcoming events.',
 };
 const CO_OWNER_ROW = { subtitle: 'Stays as it is, with its other owners.' };
 

@@ -16,8 +16,8 @@ const THEME_OPTIONS = [
 ];
 
 const PERMISSION_SUBTITLES = {
-  granted: 'On while you use the app',
-  denied: 'Off, so the map opens on your home city',
+  granted: 'On while in the app',
+  denied: 'Off. The map opens on your city.',
   undetermined: 'See what’s closest to you first',
 };
 

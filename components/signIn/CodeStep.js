@@ -5,6 +5,7 @@ import useCountdown from '../../hooks/useCountdown';
 import useIsOnline from '../../hooks/useIsOnline';
 import { useCodeSignIn, useRequestSignInCode } from '../../hooks/useSignIn';
 import { getErrorCode, getErrorMessage } from '../../utils/errors';
+import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import InlineError from '../ui/InlineError';
 import SubmitButton from '../ui/SubmitButton';
@@ -65,14 +66,20 @@ export default function CodeStep({ email, onChangeEmail, onSignedIn }) {
       )}
       <View style={styles.actions}>
         <Button isCompact variant="text" label="Change e-mail" onPress={onChangeEmail} />
-        <Button
-          isCompact
-          variant="text"
-          label={remainingSeconds > 0 ? `Resend in ${remainingSeconds} s` : 'Resend code'}
-          isLoading={resend.isPending}
-          isDisabled={remainingSeconds > 0 || !isOnline}
-          onPress={() => resend.mutate(email, { onSuccess: restartCountdown })}
-        />
+        {remainingSeconds > 0 ? (
+          <AppText color="textMuted" style={styles.countdown}>
+            Resend in {remainingSeconds} s
+          </AppText>
+        ) : (
+          <Button
+            isCompact
+            variant="text"
+            label="Resend code"
+            isLoading={resend.isPending}
+            isDisabled={!isOnline}
+            onPress={() => resend.mutate(email, { onSuccess: restartCountdown })}
+          />
+        )}
       </View>
     </>
   );
@@ -84,6 +91,8 @@ const styles = StyleSheet.create({
     marginHorizontal: -14,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
   },
+  countdown: { paddingHorizontal: 14, fontVariant: ['tabular-nums'] },
 });

@@ -41,7 +41,7 @@ export default function MethodStep({ defaultEmail, onCodeSent, onSignedIn }) {
       {ExtraSignInOptions && <ExtraSignInOptions onSignedIn={onSignedIn} />}
       <View style={styles.legal}>
         <AppText variant="detail" color="textMuted" isCentered>
-          New here? Your first code creates your account. By signing in, you accept the terms.
+          {'New here? Your first code creates your account.\nBy signing in, you accept the terms.'}
         </AppText>
         <LegalLinks />
       </View>

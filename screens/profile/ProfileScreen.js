@@ -27,13 +27,9 @@ export default function ProfileScreen({ navigation }) {
   }, [isMember]);
 
   return (
-    <Screen
-      title="Profile"
-      overline={isMember ? 'Your account' : 'Browsing as a guest'}
-      card={isMember && <MemberCard profile={profileQuery.data} isLoading={profileQuery.isLoading} />}
-      scrollRef={scrollRef}
-    >
-      {isMember ? <SavedDataBanner query={profileQuery} /> : <GuestCard />}
+    <Screen title="Profile" overline={isMember ? 'Your account' : 'Browsing as a guest'} scrollRef={scrollRef}>
+      <SavedDataBanner query={profileQuery} />
+      {isMember ? <MemberCard profile={profileQuery.data} isLoading={profileQuery.isLoading} /> : <GuestCard />}
       {profileQuery.data === null && (
         <Banner
           icon="alert-circle"
@@ -54,7 +50,7 @@ export default function ProfileScreen({ navigation }) {
         <ListRow
           icon="flame"
           title="About Flambeau"
-          subtitle="Terms, privacy, contact and credits"
+          subtitle="Terms, privacy and credits"
           onPress={() => navigation.navigate('About')}
         />
       </Card>

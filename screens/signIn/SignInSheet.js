@@ -12,16 +12,16 @@ import { playSuccessHaptic } from '../../utils/haptics';
 
 const DEFAULT_HEADING = {
   title: 'Sign in to Flambeau',
-  subtitle: 'Follow places and save events. No password needed.',
+  subtitle: 'Follow places and save events.',
 };
 
 const HEADINGS_BY_INTENT = {
   follow: { title: 'Sign in to follow', subtitle: 'Hear the moment your places go live.' },
-  save: { title: 'Sign in to save', subtitle: 'Saved events wait in Schedule, even with no signal.' },
-  claim: { title: 'Sign in to claim', subtitle: 'Post specials and events, and go live. It’s free.' },
+  save: { title: 'Sign in to save', subtitle: 'Keep it in your Schedule, even offline.' },
+  claim: { title: 'Sign in to claim', subtitle: 'Post specials and go live, for free.' },
   report: { title: 'Sign in to report', subtitle: 'The business won’t see who sent it.' },
-  block: { title: 'Sign in to block', subtitle: 'Keep this place off your map and out of search.' },
-  join: { title: 'Sign in to join', subtitle: 'Help run a business from your own account.' },
+  block: { title: 'Sign in to block', subtitle: 'Keep this place off your map.' },
+  join: { title: 'Sign in to join', subtitle: 'Help run a business from your account.' },
 };
 
 export default function SignInSheet({ navigation, route }) {
