@@ -12,6 +12,6 @@ export function findPostingRestriction(business, collectionName, items) {
   if (items.length < maxCount) return null;
   return {
     title: `You’ve reached ${formatCount(maxCount, COUNTED_NOUNS[collectionName])}`,
-    message: 'That’s the limit. Delete one to make room for another.',
+    message: 'That’s the limit. Delete one to make room.',
   };
 }

@@ -99,7 +99,7 @@ export function planSeriesExtension(collectionName, { lastItem, repeatCount }, {
   };
 }
 
-/** Lists the rows of an owner's list: each series' next item, a toggle, and its later items if expanded. */
+/** Lists the rows of an owner's list: each series' next item, a toggle, and its expanded or moderated later items. */
 export function listSeriesRows(items, expandedSeriesIds) {
   const toItemRow = (item) => ({ key: item.id, type: 'item', item });
   return groupBySeries(items).flatMap(([nextItem, ...laterItems]) => {
@@ -107,6 +107,7 @@ export function listSeriesRows(items, expandedSeriesIds) {
     const { seriesId } = nextItem;
     const isExpanded = expandedSeriesIds.includes(seriesId);
     const toggleRow = { key: `toggle ${seriesId}`, type: 'toggle', seriesId, laterItems, isExpanded };
-    return [toItemRow(nextItem), toggleRow, ...(isExpanded ? laterItems.map(toItemRow) : [])];
+    const shownItems = laterItems.filter(({ hiddenBy }) => isExpanded || hiddenBy === 'moderator');
+    return [toItemRow(nextItem), toggleRow, ...shownItems.map(toItemRow)];
   });
 }

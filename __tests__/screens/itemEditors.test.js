@@ -4,7 +4,7 @@ import { buildSpecialDocument } from '../../dev/fixtures/itemDocuments';
 import { DAY_MS } from '../../functions/shared/durations';
 import { MAX_ITEM_COUNT } from '../../functions/shared/limits';
 import { REQUEST_TIMEOUT_MS } from '../../services/requests';
-import { fillField, pickDateTime, press } from '../support/interactions';
+import { fillField, pickDateTime, press, waitForRemoval } from '../support/interactions';
 import { seedOwnedBusiness } from '../support/itemEditing';
 import { pickLocation } from '../support/locationPicker';
 import { findDocuments, firestore, readDocument, seed } from '../support/renderApp';
@@ -85,6 +85,19 @@ describe('specials', () => {
     await screen.findByRole('button', { name: 'Edit: Happy hour' });
     await screen.findByText('Special posted');
     expect(await findItems('specials', business)).toMatchObject([{ title: 'Happy hour', deal: '$1 oysters' }]);
+  });
+
+  test('an error about the days clears when a day is picked', async () => {
+    const { business, openRoute } = await seedOwnedBusiness();
+    const special = await seed.addSpecial(business, { days: [1] });
+    await openRoute('SpecialEditor', { specialId: special.id });
+    await press('Monday', 'checkbox');
+    await press('Save changes');
+    await screen.findByRole('alert', { name: /Pick at least one day/ });
+
+    await press('Friday', 'checkbox');
+
+    await waitForRemoval('Pick at least one day');
   });
 
   test('saving a special confirms it', async () => {

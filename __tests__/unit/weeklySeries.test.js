@@ -174,6 +174,12 @@ describe('an owner’s list', () => {
     expect(listRowTypes([])).toEqual(['item', 'toggle']);
   });
 
+  test('shows a week that a moderator hid without expanding', () => {
+    const hiddenItem = buildItem('2027-03-16 19:00', { hidden: true, hiddenBy: 'moderator' });
+
+    expect(listSeriesRows([...items, hiddenItem], []).at(-1).item).toBe(hiddenItem);
+  });
+
   test('shows every week of an expanded series', () => {
     expect(listRowTypes(['series'])).toEqual(['item', 'toggle', 'item']);
   });

@@ -87,7 +87,11 @@ export default function EventForm({ editor }) {
         <SwitchRow
           icon={POPUP_ICON}
           title="Somewhere else"
-          subtitle={`Not at ${isMobileBusiness(business) ? 'one of your stops' : (business.address ?? 'your address')}`}
+          subtitle={
+            isMobileBusiness(business)
+              ? 'Needed unless it’s during one of your stops'
+              : `Not at ${business.address ?? 'your address'}`
+          }
           value={values.isOffsite}
           onChange={(isOffsite) => changeValues({ isOffsite })}
         />

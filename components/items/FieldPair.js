@@ -1,7 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../ui/AppText';
-import InlineError from '../ui/InlineError';
+import FieldMessage from '../ui/FieldMessage';
 
 /** Two fields side by side, with one `error` or `hint` across their full width. */
 export default function FieldPair({ hint, error, children }) {
@@ -12,12 +11,7 @@ export default function FieldPair({ hint, error, children }) {
           <View style={styles.column}>{field}</View>
         ))}
       </View>
-      <InlineError message={error} />
-      {!error && Boolean(hint) && (
-        <AppText variant="detail" color="textMuted">
-          {hint}
-        </AppText>
-      )}
+      <FieldMessage hint={hint} error={error} />
     </View>
   );
 }

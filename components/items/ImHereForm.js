@@ -11,7 +11,6 @@ import { DEFAULT_POPUP_HOURS, findMovablePopup, getCurrentPopupEndMs } from '../
 import AppText from '../ui/AppText';
 import Field from '../ui/Field';
 import SegmentedControl from '../ui/SegmentedControl';
-import Sheet from '../ui/Sheet';
 import SubmitButton from '../ui/SubmitButton';
 import LocationFields from './LocationFields';
 
@@ -28,7 +27,7 @@ function explainMissingPosition({ isError, data: position }, city) {
 }
 
 /** Starts a popup at the device's position, or moves the active one of `popups` there. */
-export default function ImHereForm({ business, city, popups }) {
+export default function ImHereForm({ business, city, popups, onDirtyChange }) {
   const nowMs = useNowMs();
   // Read once: the listener shows a new popup before the server has accepted it.
   const [activePopup] = useState(() => findMovablePopup(popups, nowMs));
@@ -45,14 +44,12 @@ export default function ImHereForm({ business, city, popups }) {
   const endTime = formatTime(endMs, business.timezone);
 
   useEffect(() => locateUser(), [locateUser]);
+  useEffect(() => onDirtyChange(hasTypedText), [onDirtyChange, hasTypedText]);
   useEditorExit({ isDirty: hasTypedText, isSaved: saveMutation.isSuccess });
 
   return (
-    <Sheet
-      title={activePopup ? 'I’ve moved' : 'I’m here'}
-      subtitle={activePopup ? `From ${activePopup.label}. You stay on the map until ${endTime}.` : business.name}
-      isDirty={hasTypedText}
-    >
+    <>
+      {activePopup && <AppText color="textMuted">Your pin moves here and stays until {endTime}.</AppText>}
       <LocationFields
         form={form}
         city={city}
@@ -85,6 +82,6 @@ export default function ImHereForm({ business, city, popups }) {
         isDisabled={isLocating}
         onPress={form.handleSubmit((validValues) => saveMutation.mutate(validValues))}
       />
-    </Sheet>
+    </>
   );
 }

@@ -17,7 +17,7 @@ import TimeRangeFields from './TimeRangeFields';
 
 const DEVICE_POSITION_CONFIRMATION = {
   title: 'Use where you are now?',
-  message: 'This stop is for later, and its pin is on your current position. Everyone will see that exact spot.',
+  message: 'Everyone will see this exact spot as a future stop. Check that it isn’t your home.',
   confirmLabel: 'Use this spot',
   cancelLabel: 'Choose another',
 };

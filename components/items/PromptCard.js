@@ -14,7 +14,7 @@ export default function PromptCard({ icon, title, message, detail, acceptAction,
         <IconTile icon={icon} color="warning" />
         <View style={styles.text}>
           <AppText variant="rowTitle">{title}</AppText>
-          <AppText numberOfLines={3}>{message}</AppText>
+          <AppText>{message}</AppText>
           <AppText variant="detail" color="textMuted">
             {detail}
           </AppText>

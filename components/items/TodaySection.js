@@ -19,6 +19,7 @@ import TodayRow from './TodayRow';
 function TodayContent({ items, business, openEditor }) {
   const actions = useItemActions(business);
   const entries = listTodayEntries(items, useNowMs(), business.timezone);
+  const isMobile = isMobileBusiness(business);
   const sharedProps = { business, actions };
 
   return (
@@ -33,10 +34,14 @@ function TodayContent({ items, business, openEditor }) {
       ))}
       {entries.length === 0 && (
         <Card isList>
-          <ListRow icon="moon" title="Nothing on today" subtitle="Post something to light up your pin." />
+          <ListRow
+            icon="sparkles"
+            title="Nothing on today"
+            subtitle={isMobile ? 'Tap “I’m here” when you’ve set up.' : 'Post something to light up your pin.'}
+          />
         </Card>
       )}
-      {isMobileBusiness(business) && <ImHereButton business={business} popups={items.popups} />}
+      {isMobile && <ImHereButton business={business} popups={items.popups} />}
       <FreshnessPrompt
         specials={items.specials}
         onEdit={(special) => openEditor('specials', special)}

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatWeekdays } from '../../functions/shared/formatting';
+import { MONDAY_FIRST_DAYS, formatWeekdays } from '../../functions/shared/formatting';
 import { WEEKDAY_LABELS } from '../../functions/shared/labels';
 import { playSelectionHaptic } from '../../utils/haptics';
 import AppText from '../ui/AppText';
 import Field from '../ui/Field';
 import Touchable from '../ui/Touchable';
 
-const DISPLAY_ORDER = [1, 2, 3, 4, 5, 6, 0];
 const HIT_SLOP = { left: 3, right: 3 };
 
 /** `value` lists weekdays, where 0 is Sunday. */
@@ -29,7 +28,7 @@ export default function WeekdayField({ value, error, onChange }) {
   return (
     <Field label="Days" accessory={summary} error={error}>
       <View style={styles.row}>
-        {DISPLAY_ORDER.map((day) => {
+        {MONDAY_FIRST_DAYS.map((day) => {
           const isChecked = value.includes(day);
           return (
             <Touchable

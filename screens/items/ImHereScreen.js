@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import ImHereForm from '../../components/items/ImHereForm';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryView from '../../components/ui/QueryView';
@@ -8,14 +9,18 @@ import { findPostingRestriction } from '../../utils/itemQuota';
 
 export default function ImHereScreen({ route }) {
   const query = useOwnedItems('popups', route.params.businessId);
-  const { business, city, items } = query.data ?? {};
-  const restriction = business && findPostingRestriction(business, 'popups', items);
-  if (business && !restriction) return <ImHereForm business={business} city={city} popups={items} />;
+  const [isDirty, setIsDirty] = useState(false);
+
+  function renderContent({ business, city, items }) {
+    const restriction = findPostingRestriction(business, 'popups', items);
+    if (restriction) return <EmptyState isCompact icon="lock-closed" {...restriction} />;
+    return <ImHereForm business={business} city={city} popups={items} onDirtyChange={setIsDirty} />;
+  }
 
   return (
-    <Sheet title="I’m here">
+    <Sheet title="I’m here" subtitle={query.data?.business.name} isDirty={isDirty}>
       <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />} isCompact>
-        {() => <EmptyState isCompact icon="lock-closed" {...restriction} />}
+        {renderContent}
       </QueryView>
     </Sheet>
   );
