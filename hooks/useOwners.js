@@ -31,7 +31,12 @@ export function useOwners(business) {
 function useOwnersRefresh() {
   const queryClient = useQueryClient();
   const userId = useUserId();
-  return () => queryClient.invalidateQueries({ queryKey: ownerKeys.all(userId) });
+  return async () => {
+    const filters = { queryKey: ownerKeys.all(userId) };
+    // Invalidation alone reuses a first load that is still in flight, and its answer predates the write.
+    await queryClient.cancelQueries(filters);
+    await queryClient.invalidateQueries(filters);
+  };
 }
 
 export function useCreateInvitation(businessId) {

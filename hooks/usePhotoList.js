@@ -20,6 +20,11 @@ export default function usePhotoList(business, purpose) {
   const paths = move ? movePath(storedPaths, move.path, move.toIndex) : storedPaths;
   const usedCount = paths.length + allHiddenPhotos.filter((photo) => photo.purpose === purpose).length;
 
+  function selectPhoto(path) {
+    if (!moveMutation.isPending) moveMutation.reset();
+    setSelectedPath(path);
+  }
+
   function moveSelectedPhoto(toIndex) {
     playSelectionHaptic();
     deleteMutation.reset();
@@ -47,7 +52,7 @@ export default function usePhotoList(business, purpose) {
     selectedPath: paths.includes(selectedPath) ? selectedPath : null,
     isDisabled: !isOnline || moveMutation.isPending || deleteMutation.isPending,
     error: moveMutation.error ?? deleteMutation.error,
-    setSelectedPath,
+    selectPhoto,
     moveSelectedPhoto,
     confirmAndDelete,
   };

@@ -3,8 +3,6 @@ import { WEEKDAY_LABELS } from '../functions/shared/labels';
 
 // The form's `days` is `[{ periods: [{ open, close }] }]`, indexed by weekday.
 
-export const MONDAY_FIRST_DAYS = [1, 2, 3, 4, 5, 6, 0];
-
 const ALL_DAY_PERIOD = { open: '00:00', close: '00:00' };
 const DEFAULT_PERIOD = { open: '11:00', close: '22:00' };
 const NEXT_PERIOD_GAP_HOURS = 1;

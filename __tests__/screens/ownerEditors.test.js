@@ -41,6 +41,20 @@ describe('profile', () => {
     expect(await screen.findByText('Choose your address')).toBeOnTheScreen();
   });
 
+  test('keeps the edits of a save that lost the connection, and stores them on retry', async () => {
+    const { app, business } = await renderAsOwner('BusinessProfileEditor');
+    await fillField('Name', 'Roux on Wheels');
+    await press('Food truck');
+    await app.setConnected(false);
+    await press('Save changes');
+    await screen.findByText(/Check your connection/);
+
+    await app.setConnected(true);
+    await press('Save changes');
+
+    await waitForBusiness(business, { name: 'Roux on Wheels', category: 'food_truck', address: null });
+  });
+
   test('asks before discarding typed text', async () => {
     await renderAsOwner('BusinessProfileEditor');
     await fillField('Name', 'Blue Heron');

@@ -92,7 +92,7 @@ export default function ClosedDatesEditor({ business }) {
         <EmptyState
           icon="calendar-clear"
           hasMarkers={false}
-          title="No closed dates coming up"
+          title="No closed dates"
           message="Add holidays and private parties, so nobody shows up to a locked door."
         />
       )}

@@ -25,7 +25,7 @@ export default function ClosedTodayCard({ business }) {
   return (
     <Card isList>
       <SwitchRow
-        icon="moon"
+        icon="lock-closed"
         iconColor={isClosedToday ? 'error' : 'link'}
         title="Closed today"
         subtitle={isClosedToday ? 'Back to your usual hours tomorrow' : 'Takes you off the map for the day'}

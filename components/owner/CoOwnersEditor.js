@@ -38,7 +38,7 @@ export default function CoOwnersEditor({ business }) {
             )}
             <Section title="Who can manage it">
               <AppText color="textMuted">
-                Co-owners post, go live and edit from their own accounts, so nobody has to share a sign-in.
+                Co-owners post, go live and edit from their own accounts, so nobody has to share one.
               </AppText>
               <Card isList>
                 {owners.map((owner) => (

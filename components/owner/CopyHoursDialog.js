@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../functions/shared/formatting';
+import { MONDAY_FIRST_DAYS, formatCount } from '../../functions/shared/formatting';
 import { WEEKDAY_LABELS } from '../../functions/shared/labels';
-import { MONDAY_FIRST_DAYS } from '../../utils/hoursForm';
 import Button from '../ui/Button';
 import ChipGroup from '../ui/ChipGroup';
 import Dialog from '../ui/Dialog';

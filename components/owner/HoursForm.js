@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { MONDAY_FIRST_DAYS } from '../../functions/shared/formatting';
 import { WEEKDAY_LABELS } from '../../functions/shared/labels';
 import { hoursFormSchema } from '../../functions/shared/schemas/business';
 import { useSaveHours } from '../../hooks/useBusinessWrites';
-import { MONDAY_FIRST_DAYS, setDayPeriods, toFormDays, toHours } from '../../utils/hoursForm';
+import { setDayPeriods, toFormDays, toHours } from '../../utils/hoursForm';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import BusinessEditorFrame from './BusinessEditorFrame';
@@ -54,7 +55,7 @@ export default function HoursForm({ business }) {
       </Card>
       <AppText variant="detail" color="textMuted">
         {hours.length > 0
-          ? 'Open past midnight? Set it on the day you open, like Friday 4 PM – 2 AM.'
+          ? 'Open past midnight? Set those hours on the day you open.'
           : 'With every day closed, your page says that your hours aren’t listed.'}
       </AppText>
       {isCopying && (

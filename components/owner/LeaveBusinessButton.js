@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useConfirmation } from '../../contexts/DialogContext';
-import useIsOnline from '../../hooks/useIsOnline';
 import { useRemoveOwner } from '../../hooks/useOwners';
 import { useUserId } from '../../hooks/useSession';
 import useToast from '../../hooks/useToast';
-import { getErrorMessage } from '../../utils/errors';
-import Button from '../ui/Button';
-import InlineError from '../ui/InlineError';
+import SubmitButton from '../ui/SubmitButton';
 
 const CO_OWNER_MESSAGE = 'The other owners keep everything. To come back, you’ll need a new invitation.';
 const SOLE_OWNER_MESSAGE =
@@ -16,7 +13,6 @@ export default function LeaveBusinessButton({ business }) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const isOnline = useIsOnline();
   const userId = useUserId();
   // Not a callback of `mutate`, which is dropped when losing ownership unmounts this button.
   const mutation = useRemoveOwner(business.id, {
@@ -38,16 +34,12 @@ export default function LeaveBusinessButton({ business }) {
   }
 
   return (
-    <>
-      <InlineError message={getErrorMessage(mutation.error)} />
-      <Button
-        variant="dangerText"
-        icon="exit-outline"
-        label="Leave this business"
-        isLoading={mutation.isPending}
-        isDisabled={!isOnline}
-        onPress={confirmAndLeave}
-      />
-    </>
+    <SubmitButton
+      mutation={mutation}
+      variant="dangerText"
+      icon="exit-outline"
+      label="Leave this business"
+      onPress={confirmAndLeave}
+    />
   );
 }

@@ -45,7 +45,11 @@ export default function OwnerRow({ owner, business }) {
       <ListRow
         icon={isPrimary ? 'key' : 'person'}
         title={name}
-        subtitle={joinDetails(isCurrentUser && 'You', isPrimary && 'Primary owner', owner.displayName && owner.email)}
+        subtitle={joinDetails(
+          isCurrentUser && 'You',
+          isPrimary && 'Primary owner',
+          !isCurrentUser && owner.displayName && owner.email,
+        )}
         accessory={!isCurrentUser && !isPrimary && removeButton}
       />
       <InlineError message={getErrorMessage(mutation.error)} />

@@ -22,7 +22,7 @@ export default function TagsField({ form }) {
         control={form.control}
         name="newTags"
         label="Tags"
-        placeholder="crawfish, patio, dog friendly"
+        placeholder={tags.length > 0 ? 'Add another' : 'crawfish, patio, dog friendly'}
         hint={`Up to ${MAX_TAG_COUNT} things people search for, separated by commas.`}
         autoCapitalize="none"
         returnKeyType="done"

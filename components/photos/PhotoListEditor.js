@@ -45,7 +45,7 @@ export default function PhotoListEditor({ business, purpose, children }) {
             uploadQueue={uploadQueue}
             details={details}
             selectedPath={photoList.selectedPath}
-            onSelect={photoList.setSelectedPath}
+            onSelect={photoList.selectPhoto}
           />
         </Section>
       ) : (

@@ -22,7 +22,7 @@ export default function PhotoListFooter({ photoList, uploadQueue, details }) {
           isDisabled={photoList.isDisabled}
           onMove={photoList.moveSelectedPhoto}
           onDelete={() => photoList.confirmAndDelete(selectedPath)}
-          onClose={() => photoList.setSelectedPath(null)}
+          onClose={() => photoList.selectPhoto(null)}
         />
         <WriteStatus error={photoList.error} />
       </>

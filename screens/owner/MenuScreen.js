@@ -4,6 +4,10 @@ import Card from '../../components/ui/Card';
 import ListRow from '../../components/ui/ListRow';
 import { getMenuLink } from '../../functions/shared/photoLists';
 
+function describeMenuLink(link) {
+  return link ? `Linked from ${new URL(link).hostname}` : 'Link to a menu that’s already online';
+}
+
 export default function MenuScreen({ navigation, route }) {
   const { businessId } = route.params;
   return (
@@ -14,7 +18,7 @@ export default function MenuScreen({ navigation, route }) {
             <ListRow
               icon="link"
               title="Menu PDF"
-              subtitle={getMenuLink(business) ?? 'Link to a menu that’s already online'}
+              subtitle={describeMenuLink(getMenuLink(business))}
               onPress={() => navigation.navigate('MenuLinkEditor', { businessId })}
             />
           </Card>

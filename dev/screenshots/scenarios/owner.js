@@ -4,6 +4,7 @@ import { MAX_PHOTO_COUNT } from '../../../functions/shared/limits.js';
 import { getPhotoId } from '../../../functions/shared/photoUrls.js';
 import { setPhotoHidden, storePhoto } from '../../../functions/src/photos/photoStorage.js';
 import { listDemoPhotos } from '../../demo/demoPhotos.js';
+import { connectAdmin } from '../../emulators/admin.js';
 
 const LONG_NAME = 'Mémère Thibodeaux’s Crawfish 🦞 Boil & Zydeco Social Aid Club';
 const BAR_HOURS = [
@@ -87,6 +88,17 @@ export async function captureDashboard({ open, seed, firestore }) {
   await capture('owner-dashboard-no-access');
 }
 
+export async function captureDashboardLoading({ open, seed }) {
+  const { owner, params } = await seedOwner(seed);
+  const { capture, navigate, page } = await open({});
+  await page.route(/google\.firestore/, () => {});
+  const token = await connectAdmin().auth.createCustomToken(owner.id);
+  await page.evaluate((customToken) => window.preview.signIn(customToken).then(() => {}), token);
+
+  await navigate('Dashboard', params);
+  await capture('owner-dashboard-loading');
+}
+
 export async function captureEditors({ open, seed, firestore, nowMs }) {
   const { owner, business, params } = await seedOwner(seed, {
     tags: ['crawfish', 'patio', 'sazerac', 'dog friendly'],
@@ -117,7 +129,7 @@ export async function captureEditors({ open, seed, firestore, nowMs }) {
   await press('Cancel');
 
   await navigate('ClosedDates', params);
-  await waitForText('No closed dates coming up');
+  await waitForText('No closed dates');
   await capture('owner-closed-dates-empty');
   const today = getServiceDate(nowMs, business.timezone);
   await firestore

@@ -10,6 +10,7 @@ import {
 } from '../../shared/schemas/owners.js';
 import { readModel, requireOwnedBusiness } from '../core/access.js';
 import { createRefusal } from '../core/refusal.js';
+import { requireAccount } from '../core/requireAccount.js';
 
 // An invitation's document ID is its code.
 
@@ -71,18 +72,16 @@ export async function cancelInvitation({ firestore }, { businessId, userId, code
 }
 
 /** Makes the caller an owner. An existing owner, as in a retry, succeeds without consuming the code. */
-export function acceptInvitation({ firestore, clock }, { input: { code }, userId }) {
+export async function acceptInvitation({ firestore, clock }, { input: { code }, userId }) {
+  await requireAccount(firestore, userId);
   return firestore.runTransaction(async (transaction) => {
-    // An ID token outlives account deletion by up to an hour.
-    if (!(await readModel(firestore.doc(`users/${userId}`), transaction))) {
-      throw createRefusal('unauthenticated', 'Sign in to continue.');
-    }
     const invitationRef = firestore.doc(`invitations/${code}`);
     const invitation = await readModel(invitationRef, transaction);
     if (!invitation) throw createRefusal('not-found', 'We don’t recognize that code. Check it, or ask for a new one.');
 
     const businessRef = firestore.doc(`businesses/${invitation.businessId}`);
-    const business = await readModel(businessRef, transaction);
+    // Not locked: the invitation's lock already orders acceptances, and a second lock can deadlock them.
+    const business = await readModel(businessRef);
     if (!business.ownerIds.includes(userId)) {
       if (!isPending(invitation, clock.getNowMs())) {
         const cause = invitation.isUsed ? 'has already been used' : 'has expired';
