@@ -43,3 +43,7 @@ test('refuses an unknown city', async () => {
 test('refuses an oversized query', async () => {
   await expect(geocode({ query: 'a'.repeat(121) })).rejects.toMatchObject({ code: 'invalid-argument' });
 });
+
+test('punctuation alone finds nothing', async () => {
+  expect(await geocode({ query: ', #' })).toEqual([]);
+});

@@ -162,6 +162,19 @@ describe('hiding', () => {
     expect(await readBusiness()).toMatchObject({ hidden: true, hiddenReason: REASON, liveMessage: null });
   });
 
+  test.each([
+    ['business', () => business, 'pelican'],
+    ['special', () => seed.addSpecial(business), 'oysters'],
+  ])('a %s removes it from search at once', async (targetType, addTarget, query) => {
+    const target = await addTarget();
+    const searchCity = async () => (await callFunction('searchCity', { cityId: city.id, query })).results;
+    expect(await searchCity()).toHaveLength(1);
+
+    await hideTarget(targetType, target);
+
+    expect(await searchCity()).toEqual([]);
+  });
+
   test('resolves the open reports on that target only', async () => {
     const special = await seed.addSpecial(business);
     await addReport(seed, { user: member, business, targetType: 'special', targetId: special.id });

@@ -82,6 +82,8 @@ describe('searchAddresses', () => {
     ['an unknown street', '600 Bourbon St'],
     ['another suffix', '600 Canal Blvd'],
     ['another direction', '600 E Rampart St'],
+    ['another trailing direction', '600 Louis Prima Dr W'],
+    ['another first letter', '600 Loyal St'],
     ['another ordinal', '600 13th St'],
     ['a longer name', '600 Oak Hollow Dr'],
     ['a short name with a typo', '600 Oat St'],

@@ -37,6 +37,8 @@ export default function ClaimDetails({ claim }) {
           accessory={listing.isNew ? <Badge label="New" /> : undefined}
           onPress={() => openBusiness(businessId)}
         />
+      </Card>
+      <Card isList>
         <ListRow icon="person" title={claim.role} subtitle={`Sent ${formatAge(claim.createdAtMs, nowMs)}`} />
         {Boolean(phone) && (
           <ListRow icon="call" title={phone} subtitle="Call to confirm" onPress={() => callPhone(phone)} />

@@ -23,7 +23,7 @@ export default function TargetRow({ target, detail }) {
         />
       )}
       <View style={styles.text}>
-        <AppText variant="label">{targetSummary}</AppText>
+        <AppText variant="label">{targetType === 'business' ? 'The whole listing' : targetSummary}</AppText>
         {Boolean(detail) && (
           <AppText variant="detail" color="textMuted">
             {detail}

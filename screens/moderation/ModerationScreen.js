@@ -36,8 +36,8 @@ export default function ModerationScreen({ navigation }) {
           onPress={() => navigation.navigate('ModerationSearch')}
         />
       }
-      card={<SegmentedControl isRaised label="Section" options={tabs} value={selectedTab} onChange={setSelectedTab} />}
     >
+      <SegmentedControl label="Section" options={tabs} value={selectedTab} onChange={setSelectedTab} />
       {selectedTab === 'claims' && <ClaimQueue query={claimsQuery} />}
       {selectedTab === 'reports' && <ReportQueue query={reportsQuery} />}
       {selectedTab === 'hidden' && <HiddenContentList />}

@@ -1,4 +1,4 @@
-import { isSuffix, splitWords } from './streetNames.js';
+import { isDirection, isSuffix, splitWords } from './streetNames.js';
 
 // Also accepts "612A", "612-14" and "612 1/2", but not the ordinal in "10th St".
 const HOUSE_NUMBER = /^\s*(\d{1,6})(?:-?[a-z]|-\d+|\s+1\/2|\s*½)?(?=[\s,]|$)/i;
@@ -30,11 +30,11 @@ export function parseAddressQuery(query, cityName) {
 
   function canStreetEndAt(index) {
     if (index === words.length || index === commaIndex) return true;
-    // In "Park Way Dr", the street does not end at "Way".
-    if (isSuffix(words[index])) return false;
-    const hasSuffix = words.slice(Math.max(index - 2, 1), index).some(isSuffix);
-    const endsInSuffixOrDirection = hasSuffix && (isSuffix(words[index - 1]) || words[index - 1].length === 1);
-    return endsInSuffixOrDirection || (hasUnknownLocality && !words.slice(index).some(isSuffix));
+    // "Park Way Dr" does not end at "Way", nor "Louis Prima Dr W" at "Dr".
+    if (isSuffix(words[index]) || isDirection(words[index])) return false;
+    const suffixIndex = isDirection(words[index - 1]) ? index - 2 : index - 1;
+    const endsInSuffix = suffixIndex > 0 && isSuffix(words[suffixIndex]);
+    return endsInSuffix || (hasUnknownLocality && !words.slice(index).some(isSuffix));
   }
 
   const endIndexes = words.map((_, index) => words.length - index).filter(canStreetEndAt);

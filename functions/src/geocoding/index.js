@@ -5,7 +5,7 @@ import { readModel } from '../core/access.js';
 import { createCallable } from '../core/callable.js';
 import { createRefusal } from '../core/refusal.js';
 import { createAddressIndex, findNearestAddress, searchAddresses } from './addressIndex.js';
-import { searchNeighborhoods } from './neighborhoodSearch.js';
+import { locateNeighborhoods } from './neighborhoodSearch.js';
 
 const RATE_LIMIT = { name: 'geocode', maxCount: 120, windowMs: MINUTE_MS };
 
@@ -30,7 +30,7 @@ export function createGeocodingFunctions(dependencies) {
     const addresses = position
       ? [findNearestAddress(addressIndex, position)].filter(Boolean)
       : searchAddresses(addressIndex, query);
-    const neighborhoods = position ? [] : searchNeighborhoods(city, query);
+    const neighborhoods = position ? [] : locateNeighborhoods(city, query);
     return {
       results: [
         ...neighborhoods.map((result) => ({ kind: 'neighborhood', ...result })),

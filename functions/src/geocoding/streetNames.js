@@ -1,5 +1,5 @@
-import anyAscii from 'any-ascii';
 import { distance } from 'fastest-levenshtein';
+import { normalizeText } from '../../shared/text.js';
 
 // Each entry lists the canonical form, then its other spellings. "Saint" shares "st" with "Street".
 const SUFFIX_SPELLINGS = [
@@ -65,11 +65,9 @@ const CANONICAL_WORDS = indexSpellings([...SUFFIX_SPELLINGS, ...DIRECTION_SPELLI
 
 /** 'N. d’Orgenois St' → ['n', 'dorgenois', 'st'] */
 export function splitWords(text) {
-  const words = anyAscii(text)
-    .toLowerCase()
-    .replace(/['`]/g, '')
-    .match(/[a-z0-9]+/g);
-  return (words ?? []).filter((word) => !OPTIONAL_WORDS.includes(word));
+  return normalizeText(text)
+    .split(' ')
+    .filter((word) => word !== '' && !OPTIONAL_WORDS.includes(word));
 }
 
 /** Whether one inserted, deleted, replaced or transposed letter turns `expected` into `typed`. */
@@ -78,8 +76,15 @@ export function isTypoOf(typed, expected) {
   if (expected.length < MIN_TYPO_LENGTH || /\d/.test(expected) || Math.abs(typed.length - expected.length) > 1) {
     return false;
   }
+  // A different first letter is rare as a typo, and common between names: Conti and Tonti.
+  if (typed.slice(1) === expected.slice(1)) return false;
+
   const transposeAt = (index) => typed.slice(0, index) + typed[index + 1] + typed[index] + typed.slice(index + 2);
   return distance(typed, expected) === 1 || [...typed.slice(1)].some((_, index) => transposeAt(index) === expected);
+}
+
+export function isDirection(word) {
+  return DIRECTIONS.has(word);
 }
 
 export function isSuffix(word) {
