@@ -72,7 +72,11 @@ export async function captureSignIn({ open, firestore }) {
   await waitForText('Follower alerts');
   await capture('profile-new-member');
 
+  await setOnline(false);
   await press('Passkeys');
+  await capture('passkeys-offline');
+
+  await setOnline(true);
   await waitForText('No passkeys yet');
   await capture('passkeys-empty');
 }
