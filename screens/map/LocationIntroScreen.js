@@ -11,12 +11,16 @@ import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useLocationPermission } from '../../hooks/useLocation';
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.26;
+// The illustration takes what the text and the buttons leave, within these limits.
+const TEXT_HEIGHT = 420;
+const MIN_ILLUSTRATION_SIZE = 148;
+const MAX_ILLUSTRATION_SIZE = 300;
 
 export default function LocationIntroScreen({ navigation }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const illustrationSize = Math.min(Math.max(height - TEXT_HEIGHT, MIN_ILLUSTRATION_SIZE), MAX_ILLUSTRATION_SIZE);
   const { requestPermission } = useLocationPermission();
   const request = useMutation({ mutationFn: requestPermission, onSettled: () => navigation.goBack() });
 
@@ -25,7 +29,7 @@ export default function LocationIntroScreen({ navigation }) {
       <FocusedStatusBar />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <Gradient colors={colors.brandGradient} style={[styles.hero, { paddingTop: insets.top + 8 }]}>
-          <IntroIllustration size={height * ILLUSTRATION_HEIGHT_RATIO} />
+          <IntroIllustration size={illustrationSize} />
         </Gradient>
         <View style={styles.text}>
           <AppText role="heading" variant="title">
