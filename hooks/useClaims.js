@@ -53,15 +53,16 @@ export function useProof(proofUrl) {
   });
 }
 
-/** Returns `{ listings, isLoading }`: the listings near `position`, which may be null, that resemble `name`. */
+/** A query whose `listings` are those near `position`, which may be null, that resemble `name`. */
 export function useSimilarListings({ cityId, name, position }) {
   const area = position && { cityId, lat: position.lat, lng: position.lng };
-  const { data, isLoading } = useFetchQuery({
+  const { data, ...query } = useFetchQuery({
     queryKey: claimKeys.neighbors(area),
     fetchData: (firebase) => fetchNeighboringBusinesses(firebase, area),
     isEnabled: area !== null,
+    retry: 1,
   });
-  return { listings: data ? findSimilarListings(data, { name, position }) : [], isLoading };
+  return { ...query, listings: data ? findSimilarListings(data, { name, position }) : [] };
 }
 
 /** The mutation of a claim form. It guards the form's text, and replaces the form with the status once sent. */

@@ -63,7 +63,7 @@ export default function NewListingForm({ city, name, previousClaim }) {
       <RejectionNotice claim={previousClaim} />
       <ListingFields control={control} city={city} />
       <SimilarListings
-        listings={similar.listings}
+        query={similar}
         message="If it’s yours, claim it instead and keep its followers."
         onSelect={({ id }) => navigation.navigate('Claim', { businessId: id })}
       />

@@ -52,7 +52,7 @@ export default function ClaimDetails({ claim }) {
         />
       )}
       <SimilarListings
-        listings={similar.listings.filter(({ id }) => id !== businessId)}
+        query={similar}
         message="Check that the new listing isn’t a duplicate."
         onSelect={({ id }) => openBusiness(id)}
       />

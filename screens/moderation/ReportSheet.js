@@ -25,7 +25,7 @@ export default function ReportSheet({ route }) {
   return (
     <Sheet
       title={`Report this ${TARGET_TYPES[target.targetType].label.toLowerCase()}`}
-      subtitle="The business won’t see who reported it."
+      subtitle="The business won’t see your name."
       isDirty={isDirty}
     >
       <ReportReasonField control={control} targetType={target.targetType} />
