@@ -9,7 +9,8 @@ export function findPostingRestriction(business, collectionName, items) {
     return { title: 'Your listing is hidden', message: 'You can post again once a moderator restores it.' };
   }
   const maxCount = MAX_ITEM_COUNT[collectionName];
-  if (items.length < maxCount) return null;
+  // The rules check the server's count, which trails the list by one trigger.
+  if (Math.max(items.length, business.itemCounts[collectionName]) < maxCount) return null;
   return {
     title: `You’ve reached ${formatCount(maxCount, COUNTED_NOUNS[collectionName])}`,
     message: 'That’s the limit. Delete one to make room.',

@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/shared/durations.js';
 import { MAX_ITEM_COUNT } from '../../../functions/shared/limits.js';
-import { buildSpecialDocument } from '../../fixtures/itemDocuments.js';
 
 const WEEK_MS = 7 * DAY_MS;
 const MODERATED = { hidden: true, hiddenBy: 'moderator', hiddenReason: 'Unlimited-drink offers aren’t allowed.' };
@@ -157,8 +156,9 @@ export async function captureTruck({ open, seed, nowMs }) {
   await capture('items-popup-confirmation');
 }
 
-export async function captureRestrictions({ open, seed }) {
+export async function captureRestrictions({ open, seed, firestore }) {
   const { user, business, businessId } = await seedBusiness(seed, TRUCK);
+  await seed.addSpecial(business);
   const { capture, navigate, press, waitForText } = await open({ user, location: { permission: 'denied' } });
 
   await navigate('ImHere', { businessId });
@@ -170,8 +170,7 @@ export async function captureRestrictions({ open, seed }) {
   await waitForText('This event is gone');
   await capture('items-event-gone');
 
-  const specials = Array.from({ length: MAX_ITEM_COUNT.specials }, () => buildSpecialDocument(business));
-  await Promise.all(specials.map((special) => seed.addDocument('specials', special)));
+  await firestore.doc(`businesses/${businessId}`).update({ 'itemCounts.specials': MAX_ITEM_COUNT.specials });
   await navigate('Specials', { businessId });
   await waitForText('You’ve reached');
   await capture('items-specials-limit');
