@@ -7,6 +7,7 @@ export const DEVICES = {
 };
 
 const LOAD_TIMEOUT_MS = 300000;
+const DISCONNECT_DELAY_MS = 300;
 const ACTION_TIMEOUT_MS = 45000;
 
 /**
@@ -19,6 +20,9 @@ export async function openPreview(browser, { device = DEVICES.regular, user, pre
   const pageErrors = [];
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', (error) => pageErrors.push(error));
+
+  // Fast Refresh would change the screen, and draw its badge, when a file is saved during a run.
+  await page.routeWebSocket(/\/hot$/, () => {});
 
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
@@ -45,7 +49,12 @@ export async function openPreview(browser, { device = DEVICES.regular, user, pre
   return {
     page,
     pageErrors,
-    close: () => context.close(),
+    async close() {
+      // The emulator keeps serving the listeners of a closed page, until it runs out of memory.
+      await page.evaluate(() => window.preview?.setOnline(false));
+      await page.waitForTimeout(DISCONNECT_DELAY_MS);
+      await context.close();
+    },
     navigate: (...route) =>
       page.evaluate(([name, params]) => window.preview.navigationRef.navigate(name, params), route),
     setOnline: (isOnline) => page.evaluate((value) => window.preview.setOnline(value), isOnline),
