@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { geohashForLocation } from 'geofire-common';
 import { buildEventDocument, buildPopupDocument, buildSpecialDocument } from '../../dev/fixtures/itemDocuments';
+import { getCalendarDate } from '../../functions/shared/cityTime';
 import { convertTimestamps } from '../../functions/shared/documents';
 import { DAY_MS } from '../../functions/shared/durations';
 import { buildUpcomingFields, rebuildUpcomingItems } from '../../functions/src/items/upcomingItems';
@@ -122,6 +123,40 @@ describe('the nightly refresh', () => {
     await functions.refreshUpcomingItems.run();
 
     expect((await readBusiness(business)).upcomingItems.events).toMatchObject([{ title: 'Distant' }]);
+  });
+
+  test('catches up after nights on which it did not run', async () => {
+    const business = await addBusiness();
+    await seed.addEvent(business, { title: 'Distant', startMs: Date.now() + 15 * DAY_MS });
+    dependencies.clock.setNowMs(Date.now() + 10 * DAY_MS);
+
+    await functions.refreshUpcomingItems.run();
+
+    expect((await readBusiness(business)).upcomingItems.events).toMatchObject([{ title: 'Distant' }]);
+  });
+
+  test('removes a popup that has ended', async () => {
+    const business = await addBusiness();
+    await seed.addPopup(business);
+    dependencies.clock.setNowMs(Date.now() + DAY_MS);
+
+    await functions.refreshUpcomingItems.run();
+
+    expect(await readBusiness(business)).toMatchObject({ hasUpcomingItems: false, itemCounts: { popups: 0 } });
+  });
+
+  test('removes a past one-time special', async () => {
+    const business = await addBusiness();
+    await seed.addSpecial(business, {
+      kind: 'one_time',
+      days: [],
+      date: getCalendarDate(Date.now(), business.timezone),
+    });
+    dependencies.clock.setNowMs(Date.now() + 4 * DAY_MS);
+
+    await functions.refreshUpcomingItems.run();
+
+    expect((await readBusiness(business)).hasUpcomingItems).toBe(false);
   });
 
   test('does not write an unchanged business', async () => {

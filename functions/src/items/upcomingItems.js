@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
 import { geohashForLocation } from 'geofire-common';
 import { toModel } from '../../shared/documents.js';
@@ -6,6 +5,7 @@ import { DAY_MS } from '../../shared/durations.js';
 import { MAX_ITEM_COUNT, UPCOMING_ITEM_DAYS } from '../../shared/limits.js';
 
 const OFFSITE_PRECISIONS = [4, 5, 6];
+const HORIZON_MS = UPCOMING_ITEM_DAYS * DAY_MS;
 
 // Three lists of this size, with their geohashes, stay under Firestore's 1 MiB document limit.
 const MAX_LIST_BYTES = 250_000;
@@ -32,16 +32,17 @@ function copyForMap(items, fields) {
   return copies;
 }
 
+function getSpecialExpiryMs({ date }) {
+  return date ? Date.parse(date) + ONE_TIME_SPECIAL_MARGIN_MS : Infinity;
+}
+
 function selectCurrentSpecials(specials, nowMs) {
-  return specials.filter(
-    ({ hidden, date }) => !hidden && (!date || Date.parse(date) + ONE_TIME_SPECIAL_MARGIN_MS > nowMs),
-  );
+  return specials.filter((special) => !special.hidden && getSpecialExpiryMs(special) > nowMs);
 }
 
 function selectUpcoming(items, nowMs) {
-  const horizonMs = nowMs + UPCOMING_ITEM_DAYS * DAY_MS;
   return items
-    .filter(({ hidden, status, startMs }) => !hidden && status !== 'cancelled' && startMs < horizonMs)
+    .filter(({ hidden, status, startMs }) => !hidden && status !== 'cancelled' && startMs < nowMs + HORIZON_MS)
     .sort((first, second) => first.startMs - second.startMs);
 }
 
@@ -52,6 +53,16 @@ function listOffsiteGeohashes(items) {
   return [
     ...new Set(geohashes.flatMap((geohash) => OFFSITE_PRECISIONS.map((precision) => geohash.slice(0, precision)))),
   ];
+}
+
+/** Returns when an item next ends, expires or comes within the horizon, or null if none will. */
+function findNextChangeDate({ specials, events, popups }, nowMs) {
+  const changeTimesMs = [
+    ...specials.map(getSpecialExpiryMs),
+    ...[...events, ...popups].flatMap(({ startMs, endMs }) => [startMs - HORIZON_MS, endMs]),
+  ];
+  const nextChangeMs = Math.min(...changeTimesMs.filter((changeMs) => changeMs >= nowMs));
+  return Number.isFinite(nextChangeMs) ? new Date(nextChangeMs) : null;
 }
 
 /** Returns the business fields derived from its specials, future events and future popups. */
@@ -72,6 +83,7 @@ export function buildUpcomingFields({ specials, events, popups }, nowMs) {
     hasUpcomingItems: copyCount > 0,
     offsiteGeohashes: listOffsiteGeohashes([...copies.events, ...copies.popups]),
     itemCounts: { specials: specials.length, events: events.length, popups: popups.length },
+    itemsStaleAt: findNextChangeDate({ specials, events, popups }, nowMs),
   };
 }
 
@@ -93,21 +105,16 @@ async function readItems(firestore, transaction, businessId, nowMs) {
 /**
  * Rebuilds from the source collections in a transaction, since triggers arrive unordered and
  * sometimes twice. It writes even when the copy is unchanged, because search follows `updatedAt`
- * for events past the copy's horizon, unless `shouldSkipUnchanged` is set. `changedAt`, the commit
- * time of the write that prompted it, skips the work when an earlier rebuild has seen that write.
+ * for events past the copy's horizon. `changedAt`, the commit time of the write that prompted it,
+ * skips the work when an earlier rebuild has seen that write.
  */
-export function rebuildUpcomingItems({ firestore, clock }, businessId, { changedAt, shouldSkipUnchanged } = {}) {
+export function rebuildUpcomingItems({ firestore, clock }, businessId, { changedAt } = {}) {
   return firestore.runTransaction(async (transaction) => {
     const business = await transaction.get(firestore.doc(`businesses/${businessId}`));
     if (!business.exists || (changedAt && business.get('itemsReadAt') > changedAt)) return;
 
     const nowMs = clock.getNowMs();
     const fields = buildUpcomingFields(await readItems(firestore, transaction, businessId, nowMs), nowMs);
-    if (
-      shouldSkipUnchanged &&
-      Object.entries(fields).every(([field, value]) => isDeepStrictEqual(business.get(field), value))
-    )
-      return;
     transaction.update(business.ref, {
       ...fields,
       itemsReadAt: business.readTime,
