@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { readAddressFile } from '../../functions/src/adapters/addressFiles.js';
 import { createSmtpMailer } from '../../functions/src/adapters/smtpMailer.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
+import { retryAbortedTransactions } from '../emulators/transactionRetry.js';
 import { createFakePushSender } from '../fakePush.js';
 import { LOOPBACK_HOST, PORTS, getServerConfig } from '../settings.js';
 import { createDevLoginFunctions } from './devLogins.js';
@@ -15,7 +16,7 @@ const ADDRESS_DIRECTORY = fileURLToPath(new URL('../.cache/addresses', import.me
 initializeApp();
 
 const dependencies = {
-  firestore: getFirestore(),
+  firestore: retryAbortedTransactions(getFirestore()),
   auth: getAuth(),
   clock: { getNowMs: Date.now },
   getConfig: getServerConfig,
