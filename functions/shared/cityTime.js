@@ -1,4 +1,5 @@
-import moment from 'moment-timezone';
+// This build omits 0.7 MB of history. A test fails when its data is two years from running out.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 import { DAY_MS, MINUTE_MS } from './durations.js';
 
 // A `date` is 'YYYY-MM-DD' and a `time` is 'HH:mm', both on the wall clock of `timezone`.
