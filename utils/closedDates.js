@@ -1,6 +1,10 @@
 import { getServiceDate } from '../functions/shared/cityTime';
 import { MAX_CLOSED_DATE_COUNT } from '../functions/shared/limits';
 
+export function isClosedToday({ closedDates, timezone }, nowMs) {
+  return closedDates.includes(getServiceDate(nowMs, timezone));
+}
+
 /** Returns the closed dates from the current service day on, in order. */
 export function listUpcomingClosedDates({ closedDates, timezone }, nowMs) {
   const today = getServiceDate(nowMs, timezone);

@@ -2,16 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { LIVE_ICON } from '../../constants/categories';
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/layout';
 import { useNowMs } from '../../contexts/ClockContext';
 import { findActivePopup, isMobileBusiness } from '../../functions/shared/businesses';
 import { GO_LIVE } from '../../functions/shared/limits';
 import { broadcastFormSchema } from '../../functions/shared/schemas/live';
 import useEditorExit from '../../hooks/useEditorExit';
 import { useEndLive, useGoLive, useGoLiveStatus } from '../../hooks/useGoLive';
-import useIsOnline from '../../hooks/useIsOnline';
+import { isClosedToday } from '../../utils/closedDates';
 import { getErrorMessage } from '../../utils/errors';
 import AppText from '../ui/AppText';
-import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import InlineError from '../ui/InlineError';
 import Sheet from '../ui/Sheet';
@@ -19,9 +19,10 @@ import SubmitButton from '../ui/SubmitButton';
 import AlertReachRow from './AlertReachRow';
 import BroadcastCountdown from './BroadcastCountdown';
 import BroadcastFields from './BroadcastFields';
+import EndBroadcastButton from './EndBroadcastButton';
 
 /** Returns EmptyState props that explain why `business` cannot go live now, or null if it can. */
-function findObstacle(business, { remainingUseCount }, nowMs, openImHere) {
+function findRestriction(business, { remainingUseCount }, nowMs, openImHere) {
   if (business.hidden) {
     return { icon: 'eye-off', title: 'This business is hidden', message: 'It can go live once it’s back on the map.' };
   }
@@ -29,10 +30,13 @@ function findObstacle(business, { remainingUseCount }, nowMs, openImHere) {
     return {
       icon: 'moon',
       title: 'That’s all for today',
-      message: `You’ve gone live ${GO_LIVE.maxUsesPerDay} times. You can again at 4 AM.`,
+      message: `You’ve gone live ${GO_LIVE.maxUsesPerDay} times. You get ${GO_LIVE.maxUsesPerDay} more at 4 AM.`,
     };
   }
   if (isMobileBusiness(business) && !findActivePopup(business, nowMs)) {
+    if (isClosedToday(business, nowMs)) {
+      return { icon: 'moon', title: 'You’re closed today', message: 'Reopen from your dashboard to go live.' };
+    }
     return {
       icon: 'location',
       title: 'Where are you set up?',
@@ -47,7 +51,6 @@ function findObstacle(business, { remainingUseCount }, nowMs, openImHere) {
 export default function GoLiveSheet({ business, children }) {
   const navigation = useNavigation();
   const nowMs = useNowMs();
-  const isOnline = useIsOnline();
   const status = useGoLiveStatus(business);
   const goLive = useGoLive(business);
   const endLive = useEndLive(business);
@@ -59,11 +62,11 @@ export default function GoLiveSheet({ business, children }) {
   useEditorExit({ isDirty, isSaved: goLive.isSuccess || endLive.isSuccess });
 
   const { isLive } = status;
-  const obstacle = findObstacle(business, status, nowMs, () =>
+  const restriction = findRestriction(business, status, nowMs, () =>
     navigation.navigate('ImHere', { businessId: business.id }),
   );
   const usesLabel = (
-    <AppText variant="detail" color="textMuted">
+    <AppText variant="detail" color="textMuted" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
       {status.remainingUsesLabel}
     </AppText>
   );
@@ -72,8 +75,8 @@ export default function GoLiveSheet({ business, children }) {
     <Sheet title={isLive ? 'You’re live' : 'Go Live'} accessory={usesLabel} isDirty={isDirty}>
       {children}
       {isLive && <BroadcastCountdown business={business} />}
-      {obstacle ? (
-        <EmptyState isCompact {...obstacle} />
+      {restriction ? (
+        <EmptyState isCompact {...restriction} />
       ) : (
         <>
           <BroadcastFields
@@ -94,16 +97,7 @@ export default function GoLiveSheet({ business, children }) {
         </>
       )}
       <InlineError message={getErrorMessage(endLive.error)} />
-      {isLive && (
-        <Button
-          label="End"
-          icon="stop"
-          variant="secondary"
-          isLoading={endLive.isPending}
-          isDisabled={!isOnline}
-          onPress={() => endLive.mutate()}
-        />
-      )}
+      {isLive && <EndBroadcastButton mutation={endLive} />}
     </Sheet>
   );
 }
