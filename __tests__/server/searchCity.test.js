@@ -115,6 +115,16 @@ test('a warm call queries only the business that changed', async () => {
   expect(snapshots.flatMap(({ docs }) => docs.map(({ id }) => id))).toEqual([business.id]);
 });
 
+test('a warm call keeps the later events of a renamed business without reading them again', async () => {
+  const event = await addLaterEvent();
+  await search('pelican');
+  await updateBusiness({ name: 'The Brass Pelican' });
+  const getSpy = jest.spyOn(Query.prototype, 'get');
+
+  expect(await search('brass zydeco')).toMatchObject([{ events: [{ id: event.id }] }]);
+  expect(getSpy).toHaveBeenCalledTimes(1);
+});
+
 test('an unknown city is refused, and can be searched once it exists', async () => {
   const input = { cityId: 'mobile', query: 'pelican' };
   await expect(callFunction('searchCity', input)).rejects.toMatchObject({ code: 'not-found' });

@@ -10,9 +10,15 @@ const EVENT_QUERY_CONCURRENCY = 25;
 
 const EVENT_FIELDS = ['title', 'type', 'start', 'end', 'cover', 'lat', 'lng', 'seriesId', 'status'];
 
-/** Returns `business` with all of its future events in `upcomingItems`, which holds only the next 14 days. */
-async function addLaterEvents({ firestore, clock }, business) {
+/**
+ * Returns `business` with all of its future events in `upcomingItems`, which holds only the next 14 days.
+ * `indexedBusiness` is its previous version, if any, whose events are current until the items are rebuilt.
+ */
+async function addLaterEvents({ firestore, clock }, business, indexedBusiness) {
   if (business.hidden || business.itemCounts.events <= business.upcomingItems.events.length) return business;
+  if (indexedBusiness && indexedBusiness.itemsReadAtMs === business.itemsReadAtMs) {
+    return { ...business, upcomingItems: indexedBusiness.upcomingItems };
+  }
   const snapshot = await firestore
     .collection('events')
     .where('businessId', '==', business.id)
@@ -42,7 +48,7 @@ export async function loadCityIndex(dependencies, cityId) {
 
   async function indexBusiness(snapshot) {
     if (isIndexed(snapshot)) return;
-    const business = await addLaterEvents(dependencies, toModel(snapshot));
+    const business = await addLaterEvents(dependencies, toModel(snapshot), searchIndex.businessesById.get(snapshot.id));
     // A concurrent refresh may have indexed a newer version during the await.
     if (isIndexed(snapshot)) return;
     updateTimesById.set(snapshot.id, snapshot.updateTime);

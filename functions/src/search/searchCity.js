@@ -1,3 +1,4 @@
+import { listRemainingPopups } from '../../shared/businesses.js';
 import { searchListings } from '../../shared/search.js';
 import { groupBySeries } from '../../shared/series.js';
 
@@ -20,19 +21,19 @@ const BUSINESS_FIELDS = [
   'closedDates',
   'claimed',
   'liveUntilMs',
+  'liveEndedAtMs',
 ];
 
 /** Reduces a result to what its rows show, since it may travel over a weak connection. */
 function trimResult({ business, events, ...result }, nowMs) {
-  const selectUnfinished = (items) => items.filter(({ endMs }) => endMs > nowMs);
   return {
     ...result,
     business: {
       ...Object.fromEntries(BUSINESS_FIELDS.map((field) => [field, business[field] ?? null])),
       photoUrls: business.photoUrls.slice(0, 1),
-      upcomingItems: { popups: selectUnfinished(business.upcomingItems.popups).slice(0, OCCURRENCE_COUNT) },
+      upcomingItems: { popups: listRemainingPopups(business, nowMs).slice(0, OCCURRENCE_COUNT) },
     },
-    events: groupBySeries(selectUnfinished(events))
+    events: groupBySeries(events.filter(({ endMs }) => endMs > nowMs))
       .flatMap((series) => series.slice(0, OCCURRENCE_COUNT))
       .slice(0, MAX_EVENT_COUNT),
   };
