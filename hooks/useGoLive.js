@@ -13,7 +13,7 @@ import useWrite from './useWrite';
 
 const liveKeys = { stats: (userId, businessId) => ['businessStats', userId, businessId] };
 
-/** What an owner needs to know before going live. `hasStats` is false until the counts are known. */
+/** What an owner needs to know before going live. `remainingUsesLabel` is empty until the counts are known. */
 export function useGoLiveStatus(business) {
   const nowMs = useNowMs();
   const { data: stats } = useLiveQuery({
@@ -23,7 +23,6 @@ export function useGoLiveStatus(business) {
   const remainingUseCount = GO_LIVE.maxUsesPerDay - countUsesToday(stats, nowMs, business.timezone);
   const hasStats = stats !== undefined;
   return {
-    hasStats,
     isLive: isBusinessLive(business, nowMs),
     remainingUseCount,
     remainingUsesLabel: hasStats ? `${remainingUseCount} of ${GO_LIVE.maxUsesPerDay} left today` : '',

@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import GoLiveTabButton from '../components/live/GoLiveTabButton';
+import MainTabBar from '../components/MainTabBar';
 import MemberListeners from '../components/MemberListeners';
 import ScheduleReminders from '../components/schedule/ScheduleReminders';
-import TabBar from '../components/ui/TabBar';
 import FollowingScreen from '../screens/following/FollowingScreen';
 import MapScreen from '../screens/map/MapScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
@@ -10,17 +9,8 @@ import ScheduleScreen from '../screens/schedule/ScheduleScreen';
 
 const Tab = createBottomTabNavigator();
 
-const TAB_ICONS = { Map: 'map', Schedule: 'calendar', Following: 'heart', Profile: 'person' };
-
 function renderTabBar({ state, navigation }) {
-  const tabs = state.routes.map(({ key, name }, index) => ({
-    key,
-    label: name,
-    icon: TAB_ICONS[name],
-    isSelected: index === state.index,
-    onPress: () => navigation.navigate(name),
-  }));
-  return <TabBar tabs={tabs} centerAction={<GoLiveTabButton />} />;
+  return <MainTabBar selectedName={state.routes[state.index].name} onSelect={navigation.navigate} />;
 }
 
 export default function TabNavigator() {

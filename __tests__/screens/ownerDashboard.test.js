@@ -21,6 +21,15 @@ describe('dashboard', () => {
     expect(await screen.findByRole('heading', { name: 'Blue Heron Room' })).toBeOnTheScreen();
   });
 
+  test('leaves through its tab bar', async () => {
+    await renderAsOwner('Dashboard');
+    await screen.findByRole('button', { name: 'View public page' });
+
+    await press('Schedule', 'tab');
+
+    expect(await screen.findByRole('heading', { name: 'Schedule' })).toBeOnTheScreen();
+  });
+
   test('opens the public page', async () => {
     await renderAsOwner('Dashboard');
 

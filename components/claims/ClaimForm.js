@@ -4,9 +4,9 @@ import { claimFormSchema } from '../../functions/shared/schemas/claims';
 import { useSubmitClaim } from '../../hooks/useClaims';
 import { getClaimantDefaults } from '../../utils/claims';
 import Card from '../ui/Card';
+import FormFooter from '../ui/FormFooter';
 import Screen from '../ui/Screen';
 import ClaimantFields from './ClaimantFields';
-import ClaimFormFooter from './ClaimFormFooter';
 import ListingRow from './ListingRow';
 import RejectionNotice from './RejectionNotice';
 
@@ -22,9 +22,7 @@ export default function ClaimForm({ business, previousClaim }) {
     <Screen
       overline="Always free"
       title="Claim your listing"
-      footer={
-        <ClaimFormFooter errors={formState.errors} label="Submit claim" mutation={mutation} onPress={submitForm} />
-      }
+      footer={<FormFooter errors={formState.errors} label="Submit claim" mutation={mutation} onPress={submitForm} />}
     >
       <Card isList>
         <ListingRow business={business} />

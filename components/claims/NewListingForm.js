@@ -6,9 +6,9 @@ import { newListingFormSchema } from '../../functions/shared/schemas/claims';
 import { useSimilarListings, useSubmitClaim } from '../../hooks/useClaims';
 import { getClaimantDefaults, getListingDefaults, getStoredPosition } from '../../utils/claims';
 import AppText from '../ui/AppText';
+import FormFooter from '../ui/FormFooter';
 import Screen from '../ui/Screen';
 import ClaimantFields from './ClaimantFields';
-import ClaimFormFooter from './ClaimFormFooter';
 import ListingFields from './ListingFields';
 import RejectionNotice from './RejectionNotice';
 import SimilarListings from './SimilarListings';
@@ -51,7 +51,7 @@ export default function NewListingForm({ city, name, previousClaim }) {
       overline={city.name}
       title="Add your business"
       footer={
-        <ClaimFormFooter
+        <FormFooter
           errors={formState.errors}
           label="Submit for review"
           mutation={mutation}

@@ -8,7 +8,7 @@ import { getErrorMessage } from '../../utils/errors';
 import Button from '../ui/Button';
 import InlineError from '../ui/InlineError';
 
-const CONSEQUENCES = {
+const CONFIRMATION_MESSAGES = {
   specials: 'It comes off the map and your page. This can’t be undone.',
   events: 'People who saved it will see “Event removed”. This can’t be undone.',
   popups: 'It comes off the map and your page. This can’t be undone.',
@@ -27,7 +27,7 @@ export default function DeleteItemButtons({ editor, mutation, isDisabled }) {
       message:
         items.length > 1
           ? 'This week and every week after it will go. This can’t be undone.'
-          : CONSEQUENCES[collectionName],
+          : CONFIRMATION_MESSAGES[collectionName],
       confirmLabel: 'Delete',
       cancelLabel: 'Keep',
       isDestructive: true,

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../functions/shared/durations';
 import { formatDuration } from '../../functions/shared/formatting';
 import { getDurationMs, inferEndDate, moveScheduleStart } from '../../utils/schedules';
 import DateTimeField from '../ui/DateTimeField';
-import FieldPair from './FieldPair';
+import FieldPair from '../ui/FieldPair';
 
 /** The end moves with the start, and its date follows from its time until the owner picks one. */
 export default function EventScheduleFields({ form, minDate, timezone }) {

@@ -9,8 +9,7 @@ import { useSaveCurrentPopup } from '../../hooks/useItemWrites';
 import useLocationSuggestions from '../../hooks/useLocationSuggestions';
 import { DEFAULT_POPUP_HOURS, findMovablePopup, getCurrentPopupEndMs } from '../../utils/popupForm';
 import AppText from '../ui/AppText';
-import Field from '../ui/Field';
-import SegmentedControl from '../ui/SegmentedControl';
+import DurationField from '../ui/DurationField';
 import SubmitButton from '../ui/SubmitButton';
 import LocationFields from './LocationFields';
 
@@ -59,21 +58,13 @@ export default function ImHereForm({ business, city, popups, onDirtyChange }) {
         hint={!hasLocation && !isLocating && explainMissingPosition(locateMutation, city)}
       />
       {!activePopup && (
-        <Field
+        <DurationField
           label="How long"
-          accessory={
-            <AppText variant="detail" color="textMuted">
-              Until {endTime}
-            </AppText>
-          }
-        >
-          <SegmentedControl
-            label="How long"
-            options={DURATION_OPTIONS}
-            value={values.durationHours}
-            onChange={(durationHours) => changeValues({ durationHours })}
-          />
-        </Field>
+          endTime={endTime}
+          options={DURATION_OPTIONS}
+          value={values.durationHours}
+          onChange={(durationHours) => changeValues({ durationHours })}
+        />
       )}
       <SubmitButton
         mutation={saveMutation}

@@ -8,15 +8,17 @@ import Button from '../ui/Button';
 
 // Each returns the Button props of an item's one-tap action, or null if it has none at `nowMs`.
 
-function getSpecialAction({ item, actions, nowMs, timezone }) {
+function getSpecialAction({ item, actions, nowMs, business: { timezone, closedDates } }) {
   const occurrence = findTodayOccurrence(item, nowMs, timezone);
   if (!occurrence) return null;
+  const serviceDate = getServiceDate(occurrence.startMs, timezone);
+  if (closedDates.includes(serviceDate)) return null;
   return isSoldOut(item, occurrence, timezone)
     ? { label: 'Undo', 'aria-label': `Undo sold out: ${item.title}`, onPress: () => actions.setSoldOutDate(item, null) }
     : {
         label: 'Sold out',
         'aria-label': `Sold out: ${item.title}`,
-        onPress: () => actions.setSoldOutDate(item, getServiceDate(occurrence.startMs, timezone)),
+        onPress: () => actions.setSoldOutDate(item, serviceDate),
       };
 }
 
@@ -45,6 +47,6 @@ const ACTION_GETTERS = { specials: getSpecialAction, events: getEventAction, pop
 export default function ItemActionButton({ collectionName, item, business, actions }) {
   const nowMs = useNowMs();
   const isOnline = useIsOnline();
-  const action = !item.hidden && ACTION_GETTERS[collectionName]({ item, actions, nowMs, timezone: business.timezone });
+  const action = !item.hidden && ACTION_GETTERS[collectionName]({ item, actions, nowMs, business });
   return action ? <Button isCompact variant="secondary" isDisabled={!isOnline} {...action} /> : null;
 }

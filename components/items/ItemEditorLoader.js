@@ -9,7 +9,7 @@ import QueryView from '../ui/QueryView';
 import Screen from '../ui/Screen';
 
 /** Returns `{ title, message }` when the form cannot open, or else null. */
-function findObstacle({ business, items }, collectionName, itemId) {
+function findRestriction({ business, items }, collectionName, itemId) {
   if (!itemId) return findPostingRestriction(business, collectionName, items);
   if (items.some(({ id }) => id === itemId)) return null;
   const { noun } = ITEM_COLLECTION_DETAILS[collectionName];
@@ -28,13 +28,13 @@ export default function ItemEditorLoader({ collectionName, businessId, itemId, c
   const title = `${itemId ? 'Edit' : 'New'} ${noun}`;
 
   if (!loadedData) {
-    const obstacle = itemsQuery.data && findObstacle(itemsQuery.data, collectionName, itemId);
-    if (itemsQuery.data && !obstacle) setLoadedData(itemsQuery.data);
+    const restriction = itemsQuery.data && findRestriction(itemsQuery.data, collectionName, itemId);
+    if (itemsQuery.data && !restriction) setLoadedData(itemsQuery.data);
     const action = { label: 'Go back', onPress: navigation.goBack };
     return (
       <Screen title={title} overline={itemsQuery.data?.business.name}>
         <QueryView query={itemsQuery}>
-          {() => <EmptyState icon={icon} hasMarkers={false} action={action} {...obstacle} />}
+          {() => <EmptyState icon={icon} hasMarkers={false} action={action} {...restriction} />}
         </QueryView>
       </Screen>
     );

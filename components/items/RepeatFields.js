@@ -66,15 +66,15 @@ export default function RepeatFields({ form, editor, startDate, maxWeekCount }) 
   // Repeating a hidden item would publish copies of it.
   if (item?.hidden) return null;
 
-  const hasRoom = maxWeekCount >= MIN_WEEK_COUNT;
+  const canRepeat = maxWeekCount >= MIN_WEEK_COUNT;
   return (
     <Card isList>
       <SwitchRow
         icon="repeat"
         title={item?.seriesId ? 'Keep repeating' : 'Repeats weekly'}
-        subtitle={hasRoom ? `Every ${formatDate(startDate, 'dddd')}` : 'There’s no room to add another week'}
+        subtitle={canRepeat ? `Every ${formatDate(startDate, 'dddd')}` : 'There’s no room to add another week'}
         value={isRepeating}
-        isDisabled={!hasRoom && !isRepeating}
+        isDisabled={!canRepeat && !isRepeating}
         onChange={(isOn) => changeValues({ weekCount: isOn ? Math.min(DEFAULT_WEEK_COUNT, maxWeekCount) : 1 })}
       />
       {isRepeating && (

@@ -1,5 +1,5 @@
 import DateTimeField from '../ui/DateTimeField';
-import FieldPair from './FieldPair';
+import FieldPair from '../ui/FieldPair';
 
 /** The `start` and `end` times of a special or a popup. An earlier end is on the next day. */
 export default function TimeRangeFields({ form, hint }) {

@@ -16,10 +16,14 @@ import ImHereButton from './ImHereButton';
 import SeriesPrompt from './SeriesPrompt';
 import TodayRow from './TodayRow';
 
+function getEmptyHint(business) {
+  if (business.hidden) return 'You can post again once you’re back on the map.';
+  return isMobileBusiness(business) ? 'Tap “I’m here” when you’ve set up.' : 'Post something to light up your pin.';
+}
+
 function TodayContent({ items, business, openEditor }) {
   const actions = useItemActions(business);
   const entries = listTodayEntries(items, useNowMs(), business.timezone);
-  const isMobile = isMobileBusiness(business);
   const sharedProps = { business, actions };
 
   return (
@@ -34,14 +38,10 @@ function TodayContent({ items, business, openEditor }) {
       ))}
       {entries.length === 0 && (
         <Card isList>
-          <ListRow
-            icon="sparkles"
-            title="Nothing on today"
-            subtitle={isMobile ? 'Tap “I’m here” when you’ve set up.' : 'Post something to light up your pin.'}
-          />
+          <ListRow icon="sparkles" title="Nothing on today" subtitle={getEmptyHint(business)} />
         </Card>
       )}
-      {isMobile && <ImHereButton business={business} popups={items.popups} />}
+      {isMobileBusiness(business) && !business.hidden && <ImHereButton business={business} popups={items.popups} />}
       <FreshnessPrompt
         specials={items.specials}
         onEdit={(special) => openEditor('specials', special)}
@@ -69,7 +69,7 @@ export default function TodaySection({ business }) {
   );
 
   return (
-    <Section title="Today" accessory={postButton}>
+    <Section title="Today" accessory={!business.hidden && postButton}>
       <QueryView query={itemsQuery} skeleton={<SkeletonRows rowCount={1} />} isCompact>
         {(items) => <TodayContent items={items} business={business} openEditor={openEditor} />}
       </QueryView>

@@ -8,7 +8,7 @@ import LiveBadge from '../ui/LiveBadge';
 export default function BroadcastCountdown({ business }) {
   const remainingMinutes = Math.max(1, Math.round((business.liveUntilMs - useNowMs()) / MINUTE_MS));
   return (
-    <View style={styles.container}>
+    <View accessible style={styles.container}>
       <View style={styles.row}>
         <LiveBadge />
         <AppText variant="rowTitle" style={styles.remaining}>
@@ -18,7 +18,7 @@ export default function BroadcastCountdown({ business }) {
           until {formatTime(business.liveUntilMs, business.timezone)}
         </AppText>
       </View>
-      {business.liveMessage && (
+      {Boolean(business.liveMessage) && (
         <AppText color="textMuted" numberOfLines={2}>
           {business.liveMessage}
         </AppText>

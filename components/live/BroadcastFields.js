@@ -1,20 +1,19 @@
 import { useController } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+// On Android, the sheet's pan gesture cancels the scrolling of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 import { MINUTE_MS } from '../../functions/shared/durations';
 import { formatDuration, formatTime } from '../../functions/shared/formatting';
 import { MAX_TEXT_LENGTH } from '../../functions/shared/limits';
-import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
-import Field from '../ui/Field';
+import DurationField from '../ui/DurationField';
 import FormTextField from '../ui/FormTextField';
-import SegmentedControl from '../ui/SegmentedControl';
 
 const DURATION_OPTIONS = [30, 60, 120, 180, 240].map((value) => ({ value, label: formatDuration(value) }));
 
 /** `fromMs` is the instant that the chosen duration is added to. */
 export default function BroadcastFields({ form, recentMessages, fromMs, timezone, isExtension }) {
   const { field: duration } = useController({ control: form.control, name: 'durationMinutes' });
-  const durationLabel = isExtension ? 'Extend by' : 'How long';
 
   return (
     <>
@@ -41,27 +40,20 @@ export default function BroadcastFields({ form, recentMessages, fromMs, timezone
               key={message}
               icon="time-outline"
               label={message}
+              accessibilityHint="Uses this recent message"
               onPress={() => form.setValue('message', message, { shouldValidate: true })}
               style={styles.chip}
             />
           ))}
         </ScrollView>
       )}
-      <Field
-        label={durationLabel}
-        accessory={
-          <AppText variant="detail" color="textMuted">
-            Until {formatTime(fromMs + duration.value * MINUTE_MS, timezone)}
-          </AppText>
-        }
-      >
-        <SegmentedControl
-          label={durationLabel}
-          options={DURATION_OPTIONS}
-          value={duration.value}
-          onChange={duration.onChange}
-        />
-      </Field>
+      <DurationField
+        label={isExtension ? 'Extend by' : 'How long'}
+        endTime={formatTime(fromMs + duration.value * MINUTE_MS, timezone)}
+        options={DURATION_OPTIONS}
+        value={duration.value}
+        onChange={duration.onChange}
+      />
     </>
   );
 }

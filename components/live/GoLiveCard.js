@@ -8,8 +8,10 @@ import useIsOnline from '../../hooks/useIsOnline';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
+import ColumnRow from '../ui/ColumnRow';
 import WriteStatus from '../ui/WriteStatus';
 import BroadcastCountdown from './BroadcastCountdown';
+import EndBroadcastButton from './EndBroadcastButton';
 
 export default function GoLiveCard({ business }) {
   const navigation = useNavigation();
@@ -18,7 +20,7 @@ export default function GoLiveCard({ business }) {
   const endLive = useEndLive(business);
   const sheetButtonProps = {
     variant: 'live',
-    isDisabled: !isOnline || remainingUseCount === 0 || business.hidden,
+    isDisabled: !isOnline || remainingUseCount === 0,
     onPress: () => navigation.navigate('GoLive', { businessId: business.id }),
   };
 
@@ -27,18 +29,10 @@ export default function GoLiveCard({ business }) {
       {isLive ? (
         <>
           <BroadcastCountdown business={business} />
-          <View style={styles.buttons}>
-            <Button label="Extend" icon="add" style={styles.button} {...sheetButtonProps} />
-            <Button
-              label="End"
-              icon="stop"
-              variant="secondary"
-              isLoading={endLive.isPending}
-              isDisabled={!isOnline}
-              onPress={() => endLive.mutate()}
-              style={styles.button}
-            />
-          </View>
+          <ColumnRow>
+            <Button label="Extend" icon="add" {...sheetButtonProps} />
+            <EndBroadcastButton mutation={endLive} />
+          </ColumnRow>
         </>
       ) : (
         <>
@@ -63,8 +57,6 @@ export default function GoLiveCard({ business }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingBottom: 12, borderRadius: RADIUS.large },
-  buttons: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 },
   status: { alignSelf: 'center' },
   uses: { minHeight: 18 },
 });

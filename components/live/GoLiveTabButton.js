@@ -12,7 +12,7 @@ import Touchable from '../ui/Touchable';
 const SIZE = 66;
 
 /** The tab bar's raised center action, for owners only. It glows while one of their businesses is live. */
-export default function GoLiveTabButton() {
+export default function GoLiveTabButton({ businessId }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const nowMs = useNowMs();
@@ -26,7 +26,7 @@ export default function GoLiveTabButton() {
   return (
     <Touchable
       aria-label={isLive ? 'Manage your broadcast' : 'Go Live'}
-      onPress={() => navigation.navigate('GoLive')}
+      onPress={() => navigation.navigate('GoLive', { businessId })}
       style={[styles.ring, ringStyle]}
     >
       <Gradient colors={colors.liveGradient} style={styles.button}>

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Keyboard, Modal } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../contexts/ThemeContext';
 import PickerField from '../ui/PickerField';
 import LocationPicker from './LocationPicker';
@@ -11,6 +12,7 @@ import LocationPicker from './LocationPicker';
  */
 export default function LocationField({ city, value, onChange, ...fieldProps }) {
   const { isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const [isOpen, setIsOpen] = useState(false);
   const closePicker = () => setIsOpen(false);
 
@@ -37,7 +39,7 @@ export default function LocationField({ city, value, onChange, ...fieldProps }) 
         visible={isOpen && Boolean(city)}
         statusBarTranslucent
         navigationBarTranslucent
-        animationType="slide"
+        animationType={isMotionReduced ? 'fade' : 'slide'}
         onRequestClose={closePicker}
       >
         <StatusBar style={isDark ? 'light' : 'dark'} />

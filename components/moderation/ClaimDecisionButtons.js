@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 import useIsOnline from '../../hooks/useIsOnline';
 import { useModeratorAction } from '../../hooks/useModeration';
 import { useUserId } from '../../hooks/useSession';
 import Button from '../ui/Button';
+import ColumnRow from '../ui/ColumnRow';
 import InlineError from '../ui/InlineError';
 import WriteStatus from '../ui/WriteStatus';
 import ActionButton from './ActionButton';
@@ -26,7 +26,7 @@ export default function ClaimDecisionButtons({ claim }) {
   return (
     <>
       <WriteStatus error={approval.error} />
-      <View style={styles.row}>
+      <ColumnRow>
         <ActionButton
           action="reject_claim"
           label="Reject"
@@ -34,7 +34,6 @@ export default function ClaimDecisionButtons({ claim }) {
           target={target}
           isCompact={false}
           isDisabled={!isOnline || approval.isPending}
-          style={styles.button}
         />
         <Button
           label="Approve"
@@ -42,14 +41,8 @@ export default function ClaimDecisionButtons({ claim }) {
           isLoading={approval.isPending}
           isDisabled={!isOnline}
           onPress={() => approval.mutate()}
-          style={styles.button}
         />
-      </View>
+      </ColumnRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 },
-});

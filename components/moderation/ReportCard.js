@@ -7,6 +7,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { formatAge, joinDetails } from '../../functions/shared/formatting';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
+import ColumnRow from '../ui/ColumnRow';
 import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 import ActionButton from './ActionButton';
@@ -20,7 +21,7 @@ export default function ReportCard({ report }) {
   const { businessId, targetType, targetId, targetSummary } = report;
   const target = { businessId, targetType, targetId, targetSummary };
   const { label, icon } = TARGET_TYPES[targetType];
-  const remedy =
+  const moderationAction =
     targetType === 'live_message'
       ? { action: 'end_broadcast', label: 'End broadcast' }
       : { action: 'hide', label: 'Hide' };
@@ -44,15 +45,14 @@ export default function ReportCard({ report }) {
           {report.details !== '' && <AppText color="textMuted">“{report.details}”</AppText>}
         </View>
       </View>
-      <View style={[styles.row, styles.actions]}>
+      <ColumnRow style={styles.actions}>
         <InstantActionButton
           action="close_report"
           label="Close report"
           target={{ ...target, targetType: 'report', targetId: report.id }}
-          style={styles.button}
         />
-        <ActionButton {...remedy} variant="danger" target={target} style={styles.button} />
-      </View>
+        <ActionButton {...moderationAction} variant="danger" target={target} />
+      </ColumnRow>
     </Card>
   );
 }
@@ -64,6 +64,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   flag: { marginTop: 2 },
   fill: { flex: 1 },
-  actions: { marginTop: 4, flexWrap: 'wrap' },
-  button: { flexGrow: 1, flexBasis: 120 },
+  actions: { marginTop: 4 },
 });

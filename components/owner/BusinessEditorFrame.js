@@ -1,15 +1,13 @@
 import { useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useNowMs } from '../../contexts/ClockContext';
 import { describeBusiness } from '../../functions/shared/descriptions';
 import useEditorExit from '../../hooks/useEditorExit';
 import { getBusinessStatus } from '../../utils/statusLabels';
 import BusinessRow from '../business/BusinessRow';
-import AppText from '../ui/AppText';
 import Card from '../ui/Card';
-import InlineError from '../ui/InlineError';
+import FormFooter from '../ui/FormFooter';
 import Screen from '../ui/Screen';
-import SubmitButton from '../ui/SubmitButton';
+import EditorPreview from './EditorPreview';
 
 /**
  * What the profile and hours editors share: the preview of `business` with `draftFields` applied,
@@ -22,22 +20,17 @@ export default function BusinessEditorFrame({ title, business, draftFields, form
   const draft = { ...business, ...draftFields };
 
   const footer = (
-    <>
-      <InlineError message={Object.keys(errors).length > 0 && 'Check the marked fields above'} />
-      <SubmitButton
-        mutation={mutation}
-        label="Save changes"
-        onPress={form.handleSubmit((values) => mutation.mutate(values))}
-      />
-    </>
+    <FormFooter
+      errors={errors}
+      mutation={mutation}
+      label="Save changes"
+      onPress={form.handleSubmit((values) => mutation.mutate(values))}
+    />
   );
 
   return (
     <Screen title={title} overline={business.name} footer={footer}>
-      <View style={styles.preview}>
-        <AppText variant="overline" color="textMuted">
-          What people will see
-        </AppText>
+      <EditorPreview>
         <Card isList>
           <BusinessRow
             category={draft.category}
@@ -47,12 +40,8 @@ export default function BusinessEditorFrame({ title, business, draftFields, form
             status={getBusinessStatus(draft, nowMs)}
           />
         </Card>
-      </View>
+      </EditorPreview>
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { gap: 8 },
-});

@@ -71,7 +71,6 @@ export default function BusinessProfileForm({ business }) {
         control={control}
         name="phone"
         label="Phone (optional)"
-        placeholder="(504) 555-0142"
         keyboardType="phone-pad"
         autoComplete="tel"
       />

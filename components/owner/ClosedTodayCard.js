@@ -4,9 +4,10 @@ import { getServiceDate } from '../../functions/shared/cityTime';
 import { useSetClosedDate } from '../../hooks/useBusinessWrites';
 import useIsOnline from '../../hooks/useIsOnline';
 import useToast from '../../hooks/useToast';
+import { getErrorMessage } from '../../utils/errors';
 import Card from '../ui/Card';
+import InlineError from '../ui/InlineError';
 import SwitchRow from '../ui/SwitchRow';
-import WriteStatus from '../ui/WriteStatus';
 
 export default function ClosedTodayCard({ business }) {
   const nowMs = useNowMs();
@@ -33,11 +34,11 @@ export default function ClosedTodayCard({ business }) {
         isDisabled={!isOnline}
         onChange={setClosedToday}
       />
-      <WriteStatus error={error} style={styles.status} />
+      <InlineError message={getErrorMessage(error)} style={styles.error} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { marginBottom: 8 },
+  error: { marginBottom: 8 },
 });

@@ -18,12 +18,14 @@ export default function DayHoursRow({ dayLabel, periods, error, hasDivider, isEx
         onPress={onToggle}
         style={styles.row}
       >
-        <AppText variant="rowTitle" color={isExpanded ? 'link' : 'text'}>
-          {dayLabel}
-        </AppText>
-        <AppText color={periods.length > 0 ? 'text' : 'textMuted'} style={styles.summary}>
-          {lines.join('\n')}
-        </AppText>
+        <View style={styles.text}>
+          <AppText variant="rowTitle" color={isExpanded ? 'link' : 'text'}>
+            {dayLabel}
+          </AppText>
+          <AppText color={periods.length > 0 ? 'text' : 'textMuted'} style={styles.summary}>
+            {lines.join('\n')}
+          </AppText>
+        </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
       </Touchable>
       <InlineError message={error} style={styles.error} />
@@ -35,6 +37,7 @@ export default function DayHoursRow({ dayLabel, periods, error, hasDivider, isEx
 const styles = StyleSheet.create({
   divider: { borderTopWidth: 1 },
   row: { minHeight: 52, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  summary: { flex: 1, textAlign: 'right' },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  summary: { flexGrow: 1, textAlign: 'right' },
   error: { marginBottom: 10 },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import FieldPair from '../items/FieldPair';
 import Button from '../ui/Button';
 import DateTimeField from '../ui/DateTimeField';
+import FieldPair from '../ui/FieldPair';
 
 function getHint({ open, close }) {
   if (open === close) return 'Open 24 hours';

@@ -30,7 +30,13 @@ export default function PhotoToolbar({ index, photoCount, details, isDisabled, o
       </View>
       <View style={styles.row}>
         {actions.map(({ label, icon, color = 'link', isUnavailable, onPress }) => (
-          <Touchable key={label} isDisabled={isDisabled || isUnavailable} onPress={onPress} style={styles.action}>
+          <Touchable
+            key={label}
+            aria-label={label}
+            isDisabled={isDisabled || isUnavailable}
+            onPress={onPress}
+            style={styles.action}
+          >
             <Icon name={icon} size={22} color={color} />
             <AppText variant="caption" color={color} isCentered maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
               {label}

@@ -5,6 +5,7 @@ import { formatCount } from '../../functions/shared/formatting';
 import useIsOnline from '../../hooks/useIsOnline';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
+import ColumnRow from '../ui/ColumnRow';
 import WriteStatus from '../ui/WriteStatus';
 
 function UploadProgress({ uploads }) {
@@ -34,10 +35,10 @@ export default function UploadStatus({ uploadQueue }) {
     <>
       <AppText variant="label">{formatCount(failedUploads.length, 'photo')} didn’t upload</AppText>
       <WriteStatus error={failedUploads[0].error} />
-      <View style={styles.actions}>
-        <Button label="Discard" variant="secondary" onPress={discardFailed} style={styles.action} />
-        <Button label="Try again" isDisabled={!isOnline} onPress={retryFailed} style={styles.action} />
-      </View>
+      <ColumnRow>
+        <Button label="Discard" variant="secondary" onPress={discardFailed} />
+        <Button label="Try again" isDisabled={!isOnline} onPress={retryFailed} />
+      </ColumnRow>
     </>
   );
 }
@@ -46,6 +47,4 @@ const styles = StyleSheet.create({
   progress: { minHeight: 50, justifyContent: 'center', gap: 8 },
   track: { borderRadius: RADIUS.pill, overflow: 'hidden' },
   bar: { height: 8, borderRadius: RADIUS.pill },
-  actions: { flexDirection: 'row', gap: 8 },
-  action: { flex: 1 },
 });

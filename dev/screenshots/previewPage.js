@@ -60,6 +60,12 @@ export async function openPreview(browser, { device = DEVICES.regular, user, pre
     setOnline: (isOnline) => page.evaluate((value) => window.preview.setOnline(value), isOnline),
     press: (name, role = 'button') => page.getByRole(role, { name }).filter({ visible: true }).last().click(),
     fill: (label, text) => page.getByRole('textbox', { name: label }).filter({ visible: true }).last().fill(text),
+    scrollTo: (text) =>
+      page
+        .getByText(text)
+        .filter({ visible: true })
+        .last()
+        .evaluate((element) => element.scrollIntoView({ block: 'center' })),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
   };
 }

@@ -10,7 +10,8 @@ import MenuScreen from '../../screens/owner/MenuScreen';
 import PhotosScreen from '../../screens/owner/PhotosScreen';
 
 export default [
-  { name: 'Dashboard', component: DashboardScreen },
+  // A fade keeps the dashboard's tab bar stationary over that of the tabs.
+  { name: 'Dashboard', component: DashboardScreen, options: { animation: 'fade' } },
   { name: 'BusinessSwitcher', component: BusinessSwitcherSheet, isSheet: true },
   { name: 'BusinessProfileEditor', component: BusinessProfileScreen },
   { name: 'HoursEditor', component: HoursScreen },

@@ -1,5 +1,6 @@
 import ClaimForm from '../../components/claims/ClaimForm';
 import ClaimStatusView from '../../components/claims/ClaimStatusView';
+import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryView from '../../components/ui/QueryView';
 import Screen from '../../components/ui/Screen';
@@ -47,8 +48,17 @@ export default function ClaimScreen({ navigation, route }) {
 
   if (pendingClaim) return <ClaimStatusView claim={pendingClaim} />;
   if (business && !business.claimed) return <ClaimForm business={business} previousClaim={previousClaim} />;
+
+  const joinButton = business && !business.ownerIds.includes(userId) && (
+    <Button
+      variant="secondary"
+      icon="people"
+      label="Join with an invitation"
+      onPress={() => navigation.replace('JoinBusiness')}
+    />
+  );
   return (
-    <Screen title="Claim your listing">
+    <Screen title="Claim your listing" footer={joinButton}>
       <QueryView query={businessQuery}>{() => <EmptyState hasMarkers={false} {...describeUnclaimable()} />}</QueryView>
     </Screen>
   );

@@ -38,7 +38,12 @@ export default function DashboardScreen({ navigation, route }) {
   );
 
   return (
-    <OwnedBusinessGate businessId={businessId} title="Your business" skeleton={<DashboardSkeleton />}>
+    <OwnedBusinessGate
+      businessId={businessId}
+      title="Your business"
+      skeleton={<DashboardSkeleton />}
+      Frame={DashboardFrame}
+    >
       {(business) => (
         <DashboardFrame
           key={business.id}

@@ -51,22 +51,14 @@ async function seedBar(seed, nowMs) {
   return { ...bar, special, event };
 }
 
-function scrollTo(page, text) {
-  return page
-    .getByText(text)
-    .filter({ visible: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
 export async function captureLists({ open, seed, nowMs }) {
   const { user, businessId, event } = await seedBar(seed, nowMs);
-  const { page, capture, navigate, press, setOnline, waitForText } = await open({ user });
+  const { capture, navigate, press, scrollTo, setOnline, waitForText } = await open({ user });
 
   await navigate('Dashboard', { businessId });
   await waitForText('Still correct?');
   await press('Sold out: Happy hour');
-  await scrollTo(page, 'Still correct?');
+  await scrollTo('Still correct?');
   await capture('items-today');
   await press('Undo sold out');
 
@@ -82,7 +74,7 @@ export async function captureLists({ open, seed, nowMs }) {
   await setOnline(true);
 
   await navigate('EventEditor', { businessId, eventId: event.id });
-  await scrollTo(page, 'Change following weeks too');
+  await scrollTo('Change following weeks too');
   await capture('items-event-series');
   await press('Delete this and following');
   await capture('items-event-delete');
@@ -90,7 +82,7 @@ export async function captureLists({ open, seed, nowMs }) {
 
 export async function captureEditors({ open, seed }) {
   const { user, businessId } = await seedBusiness(seed);
-  const { page, capture, fill, navigate, press, waitForText } = await open({ user });
+  const { capture, fill, navigate, press, scrollTo, waitForText } = await open({ user });
 
   await navigate('Specials', { businessId });
   await waitForText('No specials posted');
@@ -111,11 +103,11 @@ export async function captureEditors({ open, seed }) {
   await press('Done');
   await press('Repeats weekly', 'switch');
   await press('Post event');
-  await scrollTo(page, 'Repeats weekly');
+  await scrollTo('Repeats weekly');
   await capture('items-event-error');
   await press('Choose a photo');
   await press('Somewhere else', 'switch');
-  await scrollTo(page, 'Somewhere else');
+  await scrollTo('Somewhere else');
   await capture('items-event-photo');
 }
 
@@ -127,7 +119,7 @@ export async function captureTruck({ open, seed, nowMs }) {
     await seed.addPopup(business, { ...location, ...buildInterval(nowMs, dayCount, -7, 3), seriesId });
   }
   await seed.addPopup(business, buildInterval(nowMs, 1, 0, 4));
-  const { page, capture, navigate, press, waitForText } = await open({ user });
+  const { page, capture, navigate, press, scrollTo, waitForText } = await open({ user });
 
   await navigate('Dashboard', { businessId });
   await waitForText('Nothing on today');
@@ -151,7 +143,7 @@ export async function captureTruck({ open, seed, nowMs }) {
   await waitForText('This is where you are now');
   await capture('items-popup-editor');
   await press('Repeats weekly', 'switch');
-  await scrollTo(page, 'Repeats weekly');
+  await scrollTo('Repeats weekly');
   await press('Post stop');
   await capture('items-popup-confirmation');
 }
@@ -165,6 +157,13 @@ export async function captureRestrictions({ open, seed, firestore }) {
   await waitForText('Location is off for Flambeau');
   await capture('items-im-here-denied');
   await press('Close');
+
+  await navigate('Popups', { businessId });
+  await waitForText('No stops planned');
+  await capture('items-popups-empty');
+  await navigate('Events', { businessId });
+  await waitForText('No events coming up');
+  await capture('items-events-empty');
 
   await navigate('EventEditor', { businessId, eventId: 'deleted' });
   await waitForText('This event is gone');

@@ -2,6 +2,8 @@ import { getServiceDate } from '../../../functions/shared/cityTime.js';
 import { MINUTE_MS } from '../../../functions/shared/durations.js';
 
 const MESSAGE = 'First sack of crawfish just hit the pot. Patio is open!';
+const LONG_MESSAGE = `${MESSAGE} 🦞 Corn, potatoes and sausage too, and the brass band starts at 7 🎺`;
+const LONG_NAME = 'Mémère Thibodeaux’s Crawfish 🦞 Boil & Zydeco Social Aid Club';
 
 export async function captureGoLive({ open, seed, firestore, nowMs }) {
   const city = await seed.addCity();
@@ -14,6 +16,9 @@ export async function captureGoLive({ open, seed, firestore, nowMs }) {
   await app.press('Go Live');
   await app.fill('Message', MESSAGE);
   await app.capture('live-sheet');
+  await app.setOnline(false);
+  await app.capture('live-sheet-offline');
+  await app.setOnline(true);
   await app.fill('Message', '');
 
   await firestore
@@ -40,6 +45,21 @@ export async function captureGoLive({ open, seed, firestore, nowMs }) {
   await app.navigate('Dashboard', { businessId: business.id });
   await app.waitForText('0 of 3 left today');
   await app.capture('live-dashboard');
+}
+
+export async function captureGoLiveError({ open, seed }) {
+  const city = await seed.addCity();
+  const owner = await seed.addUser(city);
+  await seed.addBusiness(city, { owner, name: LONG_NAME });
+  await seed.addBusiness(city, { owner });
+  const app = await open({ user: owner, preferences: { homeCityId: city.id } });
+  await app.page.route('**/goLive', (route) => route.abort());
+
+  await app.press('Go Live');
+  await app.fill('Message', LONG_MESSAGE);
+  await app.press(/^Go$/);
+  await app.waitForText('Check your connection');
+  await app.capture('live-sheet-error');
 }
 
 export async function captureLiveBanner({ open, seed, firestore, nowMs }) {

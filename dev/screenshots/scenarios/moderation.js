@@ -100,3 +100,29 @@ export async function captureModeration(context) {
     await clearQueues(context.firestore, [business.id, newListing.id]);
   }
 }
+
+/** The demo city's queues are not empty, so this page's listeners query a status that no document has. */
+function replaceQueriedStatus(route) {
+  const postData = route.request().postData();
+  return route.continue({ postData: postData?.replace(/%22(pending|open)%22/g, '%22none%22') });
+}
+
+export async function captureEmptyQueues({ open, seed }) {
+  const moderator = await seed.addUser(await seed.addCity(), { role: 'moderator' });
+  const { capture, navigate, page, press, waitForText } = await open({ user: moderator });
+  await page.route(/google\.firestore/, replaceQueriedStatus);
+
+  await navigate('Moderation');
+  await waitForText('No claims waiting');
+  await capture('moderation-claims-empty');
+  await press(/^Reports/, 'radio');
+  await waitForText('No open reports');
+  await capture('moderation-reports-empty');
+
+  await page.route('**/readModerationData', () => {});
+  await press('Hidden', 'radio');
+  await capture('moderation-loading');
+  await page.route('**/readModerationData', (route) => route.abort());
+  await waitForText('Try again');
+  await capture('moderation-error');
+}

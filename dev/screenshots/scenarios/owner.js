@@ -24,11 +24,11 @@ async function seedOwner(seed, fields) {
   return { city, owner, business, params: { businessId: business.id } };
 }
 
-/** Stores `count` demo pictures for `business`, and resolves to their paths. */
-function storePictures(firestore, business, purpose, count) {
-  const pictures = listDemoPhotos().filter((picture) => picture.purpose === purpose);
+/** Stores `count` demo photos for `business`, and resolves to their paths. */
+function storeDemoPhotos(firestore, business, purpose, count) {
+  const photos = listDemoPhotos().filter((photo) => photo.purpose === purpose);
   return Promise.all(
-    pictures.slice(0, count).map(async ({ svg }, index) =>
+    photos.slice(0, count).map(async ({ svg }, index) =>
       storePhoto(firestore, {
         photoId: `${business.id}-${purpose}-${index}`,
         businessId: business.id,
@@ -40,33 +40,24 @@ function storePictures(firestore, business, purpose, count) {
   );
 }
 
-function scrollTo({ page }, text) {
-  return page
-    .getByText(text)
-    .filter({ visible: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
 export async function captureDashboard({ open, seed, firestore }) {
   const { city, owner, business, params } = await seedOwner(seed);
   const businessRef = firestore.doc(`businesses/${business.id}`);
-  const photoUrls = await storePictures(firestore, business, 'gallery', 2);
-  await businessRef.update({ photoUrls, menuUrls: await storePictures(firestore, business, 'menu', 2) });
+  const photoUrls = await storeDemoPhotos(firestore, business, 'gallery', 2);
+  await businessRef.update({ photoUrls, menuUrls: await storeDemoPhotos(firestore, business, 'menu', 2) });
   await seed.addSpecial(business);
   await seed.addDocument('businessStats', { id: business.id, followerCount: 214 });
-  const preview = await open({ user: owner });
-  const { capture, navigate, press, setOnline, waitForText } = preview;
+  const { capture, navigate, press, scrollTo, setOnline, waitForText } = await open({ user: owner });
 
   await navigate('Dashboard', params);
   await waitForText('Happy hour');
   await capture('owner-dashboard');
   await press('Closed today', 'switch');
   await waitForText('Marked closed for today');
-  await scrollTo(preview, 'Co-owners');
+  await scrollTo('Co-owners');
   await capture('owner-dashboard-closed-today');
   await press('Undo');
-  await scrollTo(preview, 'Your business');
+  await scrollTo('Your business');
   await setOnline(false);
   await capture('owner-dashboard-offline');
   await setOnline(true);
@@ -104,15 +95,14 @@ export async function captureEditors({ open, seed, firestore, nowMs }) {
     tags: ['crawfish', 'patio', 'sazerac', 'dog friendly'],
     phone: '(504) 555-0142',
   });
-  const preview = await open({ user: owner });
-  const { capture, fill, navigate, press, waitForText } = preview;
+  const { capture, fill, navigate, press, scrollTo, setOnline, waitForText } = await open({ user: owner });
 
   await navigate('BusinessProfileEditor', params);
   await waitForText('600 Royal St');
   await capture('owner-profile');
   await fill('Website', 'copperpelican');
   await press('Save changes');
-  await scrollTo(preview, 'Enter a link that starts');
+  await scrollTo('Enter a link that starts');
   await capture('owner-profile-error');
   await press('Back');
   await press('Discard');
@@ -121,7 +111,7 @@ export async function captureEditors({ open, seed, firestore, nowMs }) {
   await waitForText('Wednesday');
   await capture('owner-hours');
   await press(/^Friday/);
-  await scrollTo(preview, 'Reopens');
+  await scrollTo('Reopens');
   await capture('owner-hours-day');
   await press('Copy to other days');
   await press(/^Saturday$/);
@@ -137,14 +127,23 @@ export async function captureEditors({ open, seed, firestore, nowMs }) {
     .update({ closedDates: [0, 12, 25].map((count) => addDays(today, count)) });
   await waitForText('In 12 days');
   await capture('owner-closed-dates');
+
+  await firestore.doc(`businesses/${business.id}`).update({ name: LONG_NAME, hours: [], closedDates: [] });
+  await waitForText('No closed dates');
+  await navigate('HoursEditor', params);
+  await waitForText('Hours not listed');
+  await capture('owner-hours-empty');
+  await navigate('BusinessProfileEditor', params);
+  await setOnline(false);
+  await capture('owner-profile-long-name-offline');
 }
 
 export async function capturePhotos({ open, seed, firestore }) {
   const { owner, business, params } = await seedOwner(seed);
   const businessRef = firestore.doc(`businesses/${business.id}`);
   const [photoUrls, menuUrls] = await Promise.all([
-    storePictures(firestore, business, 'gallery', MAX_PHOTO_COUNT),
-    storePictures(firestore, business, 'menu', 2),
+    storeDemoPhotos(firestore, business, 'gallery', MAX_PHOTO_COUNT),
+    storeDemoPhotos(firestore, business, 'menu', 2),
   ]);
   const { capture, navigate, page, press, waitForText } = await open({ user: owner });
 
@@ -191,9 +190,14 @@ export async function captureCoOwners({ open, seed, firestore }) {
     email: `nights-${city.id.slice(0, 4)}@example.com`,
   });
   await firestore.doc(`businesses/${business.id}`).update({ ownerIds: [owner.id, coOwner.id] });
-  const { capture, fill, navigate, press, waitForText } = await open({ user: owner });
+  const { capture, fill, navigate, page, press, waitForText } = await open({ user: owner });
 
+  await page.route('**/manageOwners', (route) => route.abort());
   await navigate('CoOwners', params);
+  await waitForText('Try again');
+  await capture('owner-co-owners-error');
+  await page.unroute('**/manageOwners');
+  await press('Try again');
   await press('Invite a co-owner');
   await waitForText('Share code');
   await capture('owner-co-owners');
