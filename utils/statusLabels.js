@@ -1,8 +1,8 @@
 import { findCurrentOrNextPopup, isMobileBusiness } from '../functions/shared/businesses';
-import { getServiceDate } from '../functions/shared/cityTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../functions/shared/durations';
 import { formatDayAndTime, formatRelativeDay, formatTime } from '../functions/shared/formatting';
 import { getOpenStatus } from '../functions/shared/openingHours';
+import { isClosedToday } from './closedDates';
 
 // A status is `{ label, color }`, where `color` names a theme color.
 
@@ -36,7 +36,7 @@ function formatOpening(opensAtMs, nowMs, timezone) {
 /** 'Open until 2 AM', 'Closed · Opens 7 AM', 'Hours not listed', or a truck's current or next stop. */
 export function getBusinessStatus(business, nowMs) {
   const { timezone } = business;
-  if (business.closedDates.includes(getServiceDate(nowMs, timezone))) return { label: 'Closed today', color: 'error' };
+  if (isClosedToday(business, nowMs)) return { label: 'Closed today', color: 'error' };
   if (isMobileBusiness(business)) return getMobileBusinessStatus(business, nowMs);
 
   const { state, changesAtMs } = getOpenStatus(business, nowMs, timezone);

@@ -1,3 +1,5 @@
+import { isBusinessLive } from '../../functions/shared/businesses';
+import { getServiceDate } from '../../functions/shared/cityTime';
 import { HOUR_MS, MINUTE_MS } from '../../functions/shared/durations';
 import { setUpLiveServer } from '../support/liveServer';
 import { getTimeAhead } from '../support/time';
@@ -85,6 +87,26 @@ test('refuses a truck whose popup has not started', async () => {
   const business = await seed.addBusiness(world.city, { owner: world.owner, category: 'food_truck' });
   await seed.addPopup(business, { startMs: world.startMs + HOUR_MS });
   await expect(goLive({ business })).rejects.toMatchObject({ code: 'failed-precondition' });
+});
+
+test('refuses a truck whose popup is on a closed date', async () => {
+  const closedDates = [getServiceDate(world.startMs, world.city.timezone)];
+  const business = await seed.addBusiness(world.city, { owner: world.owner, category: 'food_truck', closedDates });
+  await seed.addPopup(business, { startMs: world.startMs - HOUR_MS, endMs: world.startMs + HOUR_MS });
+  await expect(goLive({ business })).rejects.toThrow('marked as closed');
+});
+
+test('an ended broadcast is over on a phone whose clock is behind', async () => {
+  await goLive();
+  await endLive();
+  expect(isBusinessLive(await readBusiness(), world.startMs - MINUTE_MS)).toBe(false);
+});
+
+test('a broadcast that follows an ended one is live', async () => {
+  await goLive();
+  await endLive();
+  await goLive();
+  expect(isBusinessLive(await readBusiness(), dependencies.clock.getNowMs())).toBe(true);
 });
 
 test('endLive sets liveUntil to now', async () => {

@@ -32,6 +32,14 @@ test.each([
   ['No stops planned', { category: 'food_truck' }],
   ['Here until 9 PM', { category: 'food_truck', popups: [buildPopup('17:00', '21:00')] }],
   ['Next stop: Tonight at 10 PM', { category: 'food_truck', popups: [buildPopup('22:00', '23:30')] }],
+  [
+    'Next stop: Sun at 11 AM',
+    {
+      category: 'food_truck',
+      closedDates: ['2027-01-16'],
+      popups: [buildPopup('2027-01-16 11:00', '2027-01-16 14:00'), buildPopup('2027-01-17 11:00', '2027-01-17 14:00')],
+    },
+  ],
 ])('a business on Friday at 18:35 is "%s"', (expected, fields) => {
   expect(getBusinessStatus(buildBusiness(fields), parseFridayTime('18:35')).label).toBe(expected);
 });

@@ -1,17 +1,26 @@
 import { geohashForLocation } from 'geofire-common';
+import { isOnClosedDate } from './occurrences.js';
 
 /** A mobile business appears only at its popup locations. */
 export function isMobileBusiness({ category }) {
   return category === 'food_truck' || category === 'popup';
 }
 
-export function isBusinessLive(business, nowMs) {
-  return business.liveUntilMs > nowMs;
+/** `liveEndedAtMs` makes End take effect at once on a phone whose clock is behind the server's. */
+export function isBusinessLive({ liveUntilMs, liveEndedAtMs }, nowMs) {
+  return liveUntilMs > nowMs && liveUntilMs !== liveEndedAtMs;
+}
+
+/** Lists the popups that have not ended and are not on a closed date, in start order. */
+export function listRemainingPopups(business, nowMs) {
+  return business.upcomingItems.popups.filter(
+    (popup) => popup.endMs > nowMs && !isOnClosedDate(business, popup, business.timezone),
+  );
 }
 
 /** Returns the popup that covers `nowMs`, or else the next one, or else null. */
 export function findCurrentOrNextPopup(business, nowMs) {
-  return business.upcomingItems.popups.find((popup) => popup.endMs > nowMs) ?? null;
+  return listRemainingPopups(business, nowMs)[0] ?? null;
 }
 
 export function findActivePopup(business, nowMs) {
@@ -45,6 +54,7 @@ export function buildBusinessDocument(fields, nowMs) {
     hidden: false,
     hiddenReason: null,
     liveUntil: null,
+    liveEndedAt: null,
     liveMessage: null,
     upcomingItems: { specials: [], events: [], popups: [], isTruncated: false },
     hasUpcomingItems: false,

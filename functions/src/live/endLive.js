@@ -4,7 +4,8 @@ import { requireOwnedBusiness } from '../core/access.js';
 
 /** Returns the update that ends a live business's broadcast at `nowMs`. */
 export function buildEndLiveFields(nowMs) {
-  return { liveUntil: new Date(nowMs), liveMessage: null, updatedAt: FieldValue.serverTimestamp() };
+  const now = new Date(nowMs);
+  return { liveUntil: now, liveEndedAt: now, liveMessage: null, updatedAt: FieldValue.serverTimestamp() };
 }
 
 export function endLive({ firestore, clock }, { input: { businessId }, userId }) {

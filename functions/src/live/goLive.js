@@ -5,6 +5,7 @@ import { toModel } from '../../shared/documents.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/durations.js';
 import { countUsesToday } from '../../shared/goLiveLimits.js';
 import { GO_LIVE } from '../../shared/limits.js';
+import { isOnClosedDate } from '../../shared/occurrences.js';
 import { readModel, requireOwnedBusiness } from '../core/access.js';
 import { createRefusal } from '../core/refusal.js';
 
@@ -20,10 +21,14 @@ async function requireBroadcastPosition(firestore, transaction, business, nowMs)
     .where('businessId', '==', business.id)
     .where('end', '>', new Date(nowMs))
     .where('end', '<=', new Date(nowMs + DAY_MS));
-  const popup = (await transaction.get(endingToday)).docs
+  const activePopups = (await transaction.get(endingToday)).docs
     .map(toModel)
-    .find(({ hidden, startMs }) => !hidden && startMs <= nowMs);
-  if (!popup) throw createRefusal('failed-precondition', 'Tell people where you’re set up before you go live.');
+    .filter(({ hidden, startMs }) => !hidden && startMs <= nowMs);
+  if (activePopups.length === 0) {
+    throw createRefusal('failed-precondition', 'Tell people where you’re set up before you go live.');
+  }
+  const popup = activePopups.find((candidate) => !isOnClosedDate(business, candidate, business.timezone));
+  if (!popup) throw createRefusal('failed-precondition', 'You’re marked as closed. Reopen before you go live.');
   return { lat: popup.lat, lng: popup.lng };
 }
 
