@@ -12,7 +12,7 @@ import useWrite from './useWrite';
  * the row that was pressed, so the outcome goes to a toast.
  */
 export default function useItemActions(business) {
-  const { clock, createId } = useDependencies();
+  const { clock } = useDependencies();
   const showToast = useToast();
   const { mutate } = useWrite(
     (firebase, { collectionName, plan }) => writeItems(firebase, business, collectionName, plan),
@@ -42,7 +42,7 @@ export default function useItemActions(business) {
     },
 
     extendSeries(collectionName, series) {
-      const plan = planSeriesExtension(collectionName, series, { idPrefix: createId(), timezone: business.timezone });
+      const plan = planSeriesExtension(collectionName, series, business.timezone);
       mutate({ collectionName, plan, message: `Added ${formatCount(series.repeatCount, 'more week')}` });
     },
   };

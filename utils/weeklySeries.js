@@ -92,11 +92,15 @@ export function listEndingSeries(collectionName, items, nowMs, timezone) {
     .filter(({ repeatCount }) => repeatCount > 0);
 }
 
-export function planSeriesExtension(collectionName, { lastItem, repeatCount }, { idPrefix, timezone }) {
+/**
+ * The new IDs derive from `lastItem`, so two co-owners who extend at once write the same documents.
+ * They include its creation time, because a series that moves earlier can end on one date twice.
+ */
+export function planSeriesExtension(collectionName, { lastItem, repeatCount }, timezone) {
+  const schedule = toSchedule(lastItem, timezone);
+  const idPrefix = `${lastItem.seriesId}-${schedule.startDate}-${Math.floor(lastItem.createdAtMs)}`;
   const fields = Object.fromEntries([...COPIED_FIELDS[collectionName], 'seriesId'].map((key) => [key, lastItem[key]]));
-  return {
-    creates: listRepeats({ fields, schedule: toSchedule(lastItem, timezone), repeatCount, idPrefix, timezone }),
-  };
+  return { creates: listRepeats({ fields, schedule, repeatCount, idPrefix, timezone }) };
 }
 
 /** Lists the rows of an owner's list: each series' next item, a toggle, and its expanded or moderated later items. */
