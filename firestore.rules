@@ -43,8 +43,14 @@ service cloud.firestore {
       return value is string && value.matches('[A-Za-z0-9][\\w-]{0,199}');
     }
 
+    // Real dates of 2000 to 2099 only: every reader does calendar arithmetic on them.
+    function getDatePattern() {
+      return '20(\\d\\d-((0[1-9]|1[0-2])-(0[1-9]|1\\d|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)'
+        + '|([02468][048]|[13579][26])-02-29)';
+    }
+
     function isDate(value) {
-      return value is string && value.matches('\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])');
+      return value is string && value.matches(getDatePattern());
     }
 
     function isTime(value) {
@@ -144,8 +150,7 @@ service cloud.firestore {
           && data.updatedAt == request.time
           && (!changedFields.hasAny(profileFields) || isValidProfile(data))
           && (!('hours' in changedFields) || (data.hours is list && arePeriods(data.hours, data.hours.size())))
-          && (!('closedDates' in changedFields)
-            || isStringList(data.closedDates, 30, '\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])'));
+          && (!('closedDates' in changedFields) || isStringList(data.closedDates, 30, getDatePattern()));
       }
 
       allow read: if resource.data.hidden == false || isOwner(resource.data) || isModerator();

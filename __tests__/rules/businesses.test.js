@@ -111,6 +111,9 @@ describe('writing a business', () => {
       Array(MAX_CLOSED_DATE_COUNT + 1).fill('2027-02-09'),
     ],
     ['closedDates', ['2027-12-31'], ['2027-13-01']],
+    ['closedDates', ['2027-04-30'], ['2027-04-31']],
+    ['closedDates', ['2028-02-29', '2027-02-28'], ['2027-02-29']],
+    ['closedDates', ['2099-12-31'], ['9999-12-31']],
   ])('%s, case %#', (field, validValue, invalidValue) => {
     test('accepts the valid value', () => expectAllowed(updateBusiness(world.owner, { [field]: validValue })));
     test('refuses the invalid value', () => expectDenied(updateBusiness(world.owner, { [field]: invalidValue })));
