@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 // Android's AsyncStorage fails on a value above about 2 MB, and the cache is one value.
-export const MAX_CACHE_BYTES = 1_400_000;
+const MAX_CACHE_BYTES = 1_400_000;
 
 // Increment when the shape of a persisted query changes. An older cache is then discarded.
 const CACHE_VERSION = '1';
@@ -26,6 +26,7 @@ export const PERSISTED_RESOURCES = [
   { name: 'followedBusinesses', isPrivate: true },
   { name: 'mapBusinesses' },
   { name: 'business' },
+  { name: 'event' },
 ];
 
 function getPriority({ queryKey }) {
@@ -71,10 +72,21 @@ export function getCacheKey(userId) {
   return `flambeau:cache:${userId ?? 'guest'}`;
 }
 
+// Only an owner or a moderator can have read a hidden business or event, although its key is public.
+function isAccountQuery({ queryKey, state }, userId) {
+  return queryKey[1] === userId || state.data?.hidden === true;
+}
+
 /** Restores the cache of `userId` (null for a guest) into `queryClient`, then saves every change. */
 export function startCachePersistence(queryClient, userId) {
+  let isCleared = false;
   const persister = createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      // The persister throttles its writes, so the last one can come after `clear`.
+      setItem: (key, value) => (isCleared ? undefined : AsyncStorage.setItem(key, value)),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
     key: getCacheKey(userId),
     serialize: serializeCache,
   });
@@ -103,7 +115,8 @@ export function startCachePersistence(queryClient, userId) {
       unsubscribe?.();
     },
     clear() {
-      queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1] === userId });
+      isCleared = true;
+      queryClient.removeQueries({ predicate: (query) => isAccountQuery(query, userId) });
       return persister.removeClient();
     },
   };

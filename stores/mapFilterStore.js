@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { DEFAULT_FILTERS } from '../utils/map/filters';
+import { subscribeToSignOut } from './sessionStore';
 
 export const useMapFilterStore = create(() => DEFAULT_FILTERS);
 
@@ -18,3 +19,6 @@ export function toggleMapChip(field, value) {
 export function clearMapFilters() {
   useMapFilterStore.setState(({ windowKey }) => ({ ...DEFAULT_FILTERS, windowKey }));
 }
+
+// A guest follows nothing, so this filter would empty the map.
+subscribeToSignOut(() => updateMapFilters({ isFollowingOnly: false }));

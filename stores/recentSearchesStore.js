@@ -1,6 +1,6 @@
 import { normalizeText } from '../functions/shared/text';
 import { createPersistedStore } from './createPersistedStore';
-import { useSessionStore } from './sessionStore';
+import { subscribeToSignOut } from './sessionStore';
 
 const MAX_RECENT_SEARCH_COUNT = 6;
 
@@ -19,6 +19,4 @@ export function clearRecentSearches() {
 }
 
 // The next person to use the device must not see a member's searches.
-useSessionStore.subscribe(({ userId }, { userId: previousUserId }) => {
-  if (previousUserId !== null && userId !== previousUserId) clearRecentSearches();
-});
+subscribeToSignOut(clearRecentSearches);

@@ -21,3 +21,9 @@ export function takePendingAction() {
   setPendingAction(null);
   return pendingAction;
 }
+
+export function subscribeToSignOut(onSignOut) {
+  return useSessionStore.subscribe(({ userId }, { userId: previousUserId }) => {
+    if (previousUserId !== null && userId !== previousUserId) onSignOut();
+  });
+}

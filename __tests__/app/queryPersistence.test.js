@@ -12,7 +12,7 @@ const sessions = [];
 beforeEach(() => AsyncStorage.clear());
 
 afterEach(() => {
-  jest.restoreAllMocks();
+  jest.useRealTimers().restoreAllMocks();
   for (const { queryClient, persistence } of sessions.splice(0)) {
     persistence.stop();
     persistence.clear();
@@ -58,6 +58,42 @@ test('another account’s queries are not persisted', async () => {
 
 test('a query outside the allowlist is not persisted', async () => {
   expect(await persistSchedule([[['proof', USER_ID], 'private']])).not.toContain('private');
+});
+
+test('an opened event survives a restart', async () => {
+  await persistSchedule([[['event', 'trivia'], { description: 'Teams of six' }]]);
+  expect((await startSession()).getQueryData(['event', 'trivia'])).toEqual({ description: 'Teams of six' });
+});
+
+describe('signing out', () => {
+  function signOut() {
+    const { persistence } = sessions.at(-1);
+    persistence.stop();
+    return persistence.clear();
+  }
+
+  test('discards a write that was waiting for the throttle', async () => {
+    jest.useFakeTimers();
+    const queryClient = await startSession();
+    queryClient.setQueryData(SCHEDULE_KEY, SCHEDULE);
+
+    await signOut();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await AsyncStorage.getItem(getCacheKey(USER_ID))).toBeNull();
+  });
+
+  test.each(['business', 'event'])('removes a hidden %s that the account could read', async (resource) => {
+    const queryClient = await startSession([[[resource, 'id'], { hidden: true }]]);
+    await signOut();
+    expect(queryClient.getQueryData([resource, 'id'])).toBeUndefined();
+  });
+
+  test('keeps a visible business', async () => {
+    const queryClient = await startSession([[['business', 'id'], { hidden: false }]]);
+    await signOut();
+    expect(queryClient.getQueryData(['business', 'id'])).toBeDefined();
+  });
 });
 
 test('a cache of another version is discarded', async () => {
