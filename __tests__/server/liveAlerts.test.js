@@ -166,6 +166,13 @@ describe('push tokens', () => {
     expect(listAlerts(first)).toHaveLength(1);
   });
 
+  test('a deleted account cannot register one', async () => {
+    await firestore.doc(`users/${world.owner.id}`).delete();
+    await expect(callFunction('registerPushToken', { token: 'token' }, { user: world.owner })).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
+  });
+
   test('unregistering removes the token', async () => {
     await callFunction('unregisterPushToken', {}, { user: world.owner });
     expect((await readDocument(`users/${world.owner.id}`)).pushToken).toBeNull();

@@ -3,9 +3,8 @@ import { buildBusinessDocument } from '../../shared/businesses.js';
 import { toModel } from '../../shared/documents.js';
 import { isAwaitingApproval } from '../../shared/moderation.js';
 import { deriveLocationFields } from '../businesses/location.js';
-import { readModel } from '../core/access.js';
+import { readModel, requireAccount } from '../core/access.js';
 import { createRefusal } from '../core/refusal.js';
-import { requireAccount } from '../core/requireAccount.js';
 import { encodeImage } from '../photos/imageEncoding.js';
 
 async function buildListingDocument({ firestore, clock }, listing) {

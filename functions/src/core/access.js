@@ -7,6 +7,13 @@ export async function readModel(documentRef, transaction) {
   return snapshot.exists ? toModel(snapshot) : null;
 }
 
+/** Returns the user, or throws unauthenticated: an ID token outlives account deletion by up to an hour. */
+export async function requireAccount(firestore, userId, transaction) {
+  const user = await readModel(firestore.doc(`users/${userId}`), transaction);
+  if (!user) throw createRefusal('unauthenticated', 'Sign in to continue.');
+  return user;
+}
+
 /** Returns the business, or throws permission-denied unless `userId` is one of its owners. */
 export async function requireOwnedBusiness(firestore, { businessId, userId }, transaction) {
   const business = await readModel(firestore.doc(`businesses/${businessId}`), transaction);

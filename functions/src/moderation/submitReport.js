@@ -1,8 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { isBusinessLive } from '../../shared/businesses.js';
 import { summarizeTarget } from '../../shared/moderation.js';
+import { requireAccount } from '../core/access.js';
 import { createRefusal } from '../core/refusal.js';
-import { requireAccount } from '../core/requireAccount.js';
 import { createMissingTargetRefusal, readTarget } from './targets.js';
 
 /** Stores an open report with the target's text, which its owner may change later. A repeated `reportId` changes nothing. */

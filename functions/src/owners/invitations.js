@@ -8,9 +8,8 @@ import {
   INVITATION_CODE_LENGTH,
   INVITATION_LIFETIME_HOURS,
 } from '../../shared/schemas/owners.js';
-import { readModel, requireOwnedBusiness } from '../core/access.js';
+import { readModel, requireAccount, requireOwnedBusiness } from '../core/access.js';
 import { createRefusal } from '../core/refusal.js';
-import { requireAccount } from '../core/requireAccount.js';
 
 // An invitation's document ID is its code.
 
