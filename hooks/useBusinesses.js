@@ -2,7 +2,7 @@ import { subscribeToBusiness, subscribeToOwnedBusinesses } from '../services/bus
 import useLiveQuery from './useLiveQuery';
 import { useUserId } from './useSession';
 
-export const businessKeys = {
+const businessKeys = {
   detail: (businessId) => ['business', businessId],
   owned: (userId) => ['ownedBusinesses', userId],
 };

@@ -4,7 +4,7 @@ import { subscribeToBusinessItems, subscribeToEvent } from '../services/itemQuer
 import useLiveQuery from './useLiveQuery';
 import { useUserId } from './useSession';
 
-export const itemKeys = {
+const itemKeys = {
   event: (eventId) => ['event', eventId],
   visible: (collectionName, businessId) => ['items', collectionName, businessId],
   owned: (userId, collectionName, businessId) => ['ownedItems', userId, collectionName, businessId],

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDependencies } from '../contexts/DependenciesContext';
 import {
@@ -9,6 +9,7 @@ import {
   removeOwner,
 } from '../services/ownerService';
 import { playSuccessHaptic } from '../utils/haptics';
+import useFetchQuery from './useFetchQuery';
 import { useUserId } from './useSession';
 import useWrite from './useWrite';
 
@@ -19,13 +20,11 @@ const ownerKeys = {
 
 /** Loads the owners and invitations, again whenever `business.ownerIds` changes. The result fits QueryView. */
 export function useOwners(business) {
-  const { firebase } = useDependencies();
-  const { data, isFetching, refetch } = useQuery({
+  return useFetchQuery({
     queryKey: ownerKeys.list(useUserId(), business),
-    queryFn: () => fetchOwners(firebase, business.id),
+    fetchData: (firebase) => fetchOwners(firebase, business.id),
     placeholderData: (previousData) => previousData,
   });
-  return { data, isLoading: isFetching, retry: () => refetch() };
 }
 
 function useOwnersRefresh() {

@@ -7,7 +7,7 @@ import { applyReminderPlan } from '../services/reminderService';
 import { clearReminder, resetScheduleStore, setReminder, useScheduleStore } from '../stores/scheduleStore';
 import { planReminders } from '../utils/reminders';
 import useNotificationPermission from './useNotificationPermission';
-import { useCachedSavedEvents, useIsEventSaved, useSaveEvent } from './useSavedEvents';
+import { useCachedSavedEvents, useIsEventSaved, useAddSavedEvent } from './useSavedEvents';
 import { useRequireSignIn, useUserId } from './useSession';
 
 const EMPTY_PLAN = { pending: [], overdueIds: [] };
@@ -51,7 +51,7 @@ export function useEventReminder(event, business) {
   const savedEventId = getMemberDocumentId(useUserId(), event.id);
   const leadMinutes = useScheduleStore((state) => state.leadMinutesById[savedEventId]);
   const isSaved = useIsEventSaved(event.id);
-  const saveMutation = useSaveEvent(event, business);
+  const saveMutation = useAddSavedEvent(event, business);
 
   function setLeadMinutes(newLeadMinutes) {
     requireSignIn('save', (userId) => {

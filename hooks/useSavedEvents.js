@@ -36,7 +36,7 @@ function createSaveWrite(event, business) {
 }
 
 /** A mutation whose variable is the member's ID. */
-export function useSaveEvent(event, business) {
+export function useAddSavedEvent(event, business) {
   return useWrite(createSaveWrite(event, business));
 }
 

@@ -1,10 +1,11 @@
 import { addDays, formatDate, formatInstant, getServiceDate, getWeekday } from '../functions/shared/cityTime';
-import { formatClockRange } from '../functions/shared/formatting';
 import { WEEKDAY_LABELS } from '../functions/shared/labels';
 import { isOnClosedDate } from '../functions/shared/occurrences';
 import { groupBySeries } from '../functions/shared/series';
 import { findCurrentOrNextOccurrence } from '../functions/shared/specials';
 import { getTimeWindow } from '../functions/shared/timeWindows';
+import { listUpcomingClosedDates } from './closedDates';
+import { formatPeriod } from './hoursForm';
 
 const DAYS_PER_WEEK = 7;
 
@@ -29,14 +30,14 @@ export function splitSpecials({ upcomingItems, timezone }, nowMs) {
  */
 export function listSeriesEntries(items, business) {
   const isCancelled = (item) => item.status === 'cancelled';
-  const isOff = (item) => isCancelled(item) || isOnClosedDate(business, item, business.timezone);
+  const isSkipped = (item) => isCancelled(item) || isOnClosedDate(business, item, business.timezone);
   const describeSkipped = (item) => {
     const dateLabel = formatInstant(item.startMs, business.timezone, 'MMM D');
     return isCancelled(item) ? `${dateLabel} is cancelled` : `Closed on ${dateLabel}`;
   };
   return groupBySeries(items)
     .map((series) => {
-      const item = series.find((occurrence) => !isOff(occurrence)) ?? series[0];
+      const item = series.find((occurrence) => !isSkipped(occurrence)) ?? series[0];
       return { item, notice: item === series[0] ? null : describeSkipped(series[0]) };
     })
     .sort((first, second) => first.item.startMs - second.item.startMs);
@@ -54,18 +55,17 @@ export function listWeeklyHours({ hours, closedDates, timezone }, nowMs) {
     const periodLabels = hours
       .filter(({ day }) => day === weekday)
       .sort((first, second) => first.open.localeCompare(second.open))
-      .map(({ open, close }) => (open === close ? 'Open 24 hours' : formatClockRange(open, close)));
+      .map(formatPeriod);
     return { dayLabel, periodLabels: periodLabels.length > 0 ? periodLabels : ['Closed'] };
   });
 }
 
 /** 'Closed today and Jan 18', or null when no closed date is ahead. */
-export function describeClosedDates({ closedDates, timezone }, nowMs) {
-  const today = getServiceDate(nowMs, timezone);
-  const labels = closedDates
-    .filter((date) => date >= today)
-    .sort()
-    .map((date) => (date === today ? 'today' : formatDate(date, 'MMM D')));
+export function describeClosedDates(business, nowMs) {
+  const today = getServiceDate(nowMs, business.timezone);
+  const labels = listUpcomingClosedDates(business, nowMs).map((date) =>
+    date === today ? 'today' : formatDate(date, 'MMM D'),
+  );
   if (labels.length === 0) return null;
   return `Closed ${[labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(' and ')}`;
 }

@@ -17,8 +17,9 @@ export function createPhotoFunctions(dependencies) {
       uploadPhoto,
     ),
     editMedia: createCallable(dependencies, { schema: editMediaRequestSchema }, editMedia),
-    deleteUnusedEventPhotos: onSchedule({ schedule: 'every day 10:00', maxInstances: 1, timeoutSeconds: 540 }, () =>
-      deleteUnusedEventPhotos(dependencies),
+    deleteUnusedEventPhotos: onSchedule(
+      { schedule: 'every day 10:00', timeZone: 'UTC', maxInstances: 1, timeoutSeconds: 540 },
+      () => deleteUnusedEventPhotos(dependencies),
     ),
   };
 }
