@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { useDependencies } from '../contexts/DependenciesContext';
+import { waitForQueuedWrites } from '../services/requests';
 import { playSelectionHaptic, playSuccessHaptic } from '../utils/haptics';
 import { useRequireSignIn } from './useSession';
 import useWrite from './useWrite';
@@ -11,7 +14,21 @@ import useWrite from './useWrite';
  */
 export default function useOptimisticToggle({ targetId, isStoredOn, intent, turnOn, turnOff, onError }) {
   const requireSignIn = useRequireSignIn();
-  const mutation = useWrite((firebase, { write, userId }) => write(firebase, userId), { onError });
+  const { firebase } = useDependencies();
+  // The timeout of a write that the server has answered since.
+  const [outdatedError, setOutdatedError] = useState(null);
+
+  function handleError(error) {
+    onError?.(error);
+    if (error.name !== 'TimeoutError') return;
+    // The wait is rejected when the user changes, and the error then remains.
+    waitForQueuedWrites(firebase).then(
+      () => setOutdatedError(error),
+      () => {},
+    );
+  }
+
+  const mutation = useWrite((_firebase, { write, userId }) => write(firebase, userId), { onError: handleError });
   // A recycled row keeps the mutation of its previous target.
   const isForTarget = mutation.variables?.targetId === targetId;
   const isOn = isForTarget && mutation.isPending ? mutation.variables.isOn : isStoredOn;
@@ -24,5 +41,6 @@ export default function useOptimisticToggle({ targetId, isStoredOn, intent, turn
     });
   }
 
-  return { isOn, toggle, error: isForTarget ? mutation.error : null };
+  const isErrorOutdated = mutation.error === outdatedError && isStoredOn === mutation.variables?.isOn;
+  return { isOn, toggle, error: isForTarget && !isErrorOutdated ? mutation.error : null };
 }

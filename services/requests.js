@@ -1,3 +1,4 @@
+import { waitForPendingWrites } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 import { SECOND_MS } from '../functions/shared/durations';
@@ -10,6 +11,11 @@ export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
  */
 export function applyTimeout(promise, timeoutMs = REQUEST_TIMEOUT_MS) {
   return pTimeout(promise, { milliseconds: timeoutMs });
+}
+
+/** Resolves once the server has accepted or refused every write that is queued now. */
+export function waitForQueuedWrites(firebase) {
+  return waitForPendingWrites(firebase.firestore);
 }
 
 export async function callFunction(firebase, name, input = {}, { timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
