@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useUserId } from '../hooks/useSession';
 import Button from './ui/Button';
 import EmptyState from './ui/EmptyState';
 
-// On a shorter screen, the illustration would push the action under the tab bar.
-const MIN_HEIGHT_WITH_ILLUSTRATION = 640;
-
 /** An empty tab that leads to the map. A guest also gets `signInLabel`, for a list kept in their account. */
 export default function MemberListEmptyState({ signInLabel, ...emptyStateProps }) {
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
   const isGuest = useUserId() === null;
   return (
     <View style={styles.container}>
       <EmptyState
         {...emptyStateProps}
-        isCompact={height < MIN_HEIGHT_WITH_ILLUSTRATION}
         action={{ label: 'See what’s on', icon: 'map', onPress: () => navigation.navigate('Map') }}
         style={styles.emptyState}
       />
@@ -27,5 +22,5 @@ export default function MemberListEmptyState({ signInLabel, ...emptyStateProps }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center' },
-  emptyState: { flexGrow: 0, paddingTop: 0, paddingBottom: 8 },
+  emptyState: { flexGrow: 0, paddingTop: 0, paddingHorizontal: 4, paddingBottom: 8 },
 });

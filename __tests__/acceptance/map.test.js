@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { getWeekday } from '../../functions/shared/cityTime';
 import { getCenter } from '../../functions/shared/geo';
 import { press } from '../support/interactions';
@@ -64,3 +64,17 @@ test('acceptance 11: with location denied, the map centers on the home city and 
 
   expect(openSettings).toHaveBeenCalled();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes the preview card', async () => {
+    const city = await seed.addCity();
+    await seed.addBusiness(city, { liveUntil: new Date(getTimeAhead(1, '20:00')) });
+    await renderApp({ city, nowMs: getTimeAhead(1, '18:00') });
+    await press('The Copper Pelican, live');
+    await screen.findByRole('button', { name: 'Close preview' });
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByText('1 on right now')).toBeOnTheScreen();
+  });
+}

@@ -97,7 +97,7 @@ test('Mute keeps the follow and marks it muted', async () => {
 
 describe('Block', () => {
   async function blockBusiness() {
-    await press('Block this business');
+    await press('Block this place');
     await press('Block');
     await member.waitForDocuments('blocks', [{ businessId: member.business.id }]);
   }
@@ -116,7 +116,7 @@ describe('Block', () => {
     await blockBusiness();
     await press('Back');
     await press('Profile', 'tab');
-    await press(/^Blocked businesses/);
+    await press(/^Blocked places/);
 
     await press('Unblock The Copper Pelican');
 

@@ -111,9 +111,20 @@ describe('the preview card', () => {
     await renderMap({ city });
     await press('2 places, some on now');
 
-    await press('1 of 2 here · Next');
+    await press('Next place here, showing 1 of 2');
 
     expect(await screen.findByText('Upstairs Room')).toBeOnTheScreen();
+  });
+
+  test('pages from a live marker to the business that it covers', async () => {
+    await seed.addBusiness(city, { name: 'Upstairs Room', liveUntil: new Date(getTimeAhead(1, '20:00')) });
+    await renderMap({ city });
+    await screen.findByText('2 on right now');
+    await press('Upstairs Room, live');
+
+    await press('Next place here, showing 1 of 2');
+
+    expect(await screen.findByText('The Copper Pelican')).toBeOnTheScreen();
   });
 });
 

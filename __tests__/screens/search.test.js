@@ -3,6 +3,7 @@ import { signOut } from 'firebase/auth';
 import { DAY_MS } from '../../functions/shared/durations';
 import { fillField, press, waitForPersistedText, waitForRemoval } from '../support/interactions';
 import { renderApp, seed } from '../support/renderApp';
+import { panMap } from '../support/TestMap';
 import { getDateAhead, getTimeAhead } from '../support/time';
 
 let city;
@@ -25,6 +26,26 @@ test('a result opens its business page', async () => {
   await press("Tujague's");
 
   expect(await screen.findByRole('heading', { name: "Tujague's" })).toBeOnTheScreen();
+});
+
+test('the city on the map is searched, not the home city', async () => {
+  const position = { lat: 30.69, lng: -88.04 };
+  const bounds = { north: 30.8, south: 30.6, east: -87.9, west: -88.2 };
+  // The ID sorts before any other city that covers this position.
+  const cityInView = await seed.addCity({
+    id: `0${city.id}`,
+    name: 'Mobile',
+    centerLat: position.lat,
+    centerLng: position.lng,
+    bounds,
+  });
+  await seed.addBusiness(cityInView, { name: 'Dauphin Tap' });
+  await renderApp({ city });
+  await panMap(position);
+
+  await searchFor('dauphin');
+
+  expect(await screen.findByRole('button', { name: 'Dauphin Tap' })).toBeOnTheScreen();
 });
 
 test('a search that led somewhere is offered again after a restart', async () => {

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { MARKER_STATES, getClusterImageName, getMarkerImageName } from '../../constants/markers';
 import { BUSINESS_CATEGORIES } from '../../functions/shared/enums';
-import { getExpansionZoom, selectAnnotations } from '../../utils/map/annotations';
+import { getExpansionZoom, listMarkerIdsAt, selectAnnotations } from '../../utils/map/annotations';
 import { getBoundsAtZoom } from '../../utils/map/viewport';
 
 const SIZE = { width: 390, height: 290 };
@@ -61,6 +61,12 @@ test('a cluster opens at a zoom that separates its markers', () => {
 
 test('markers at one position have no expansion zoom', () => {
   expect(getExpansionZoom([buildMarker('A', 0), buildMarker('B', 0)], { zoom: 15, size: SIZE })).toBeNull();
+});
+
+test('a live marker lists itself first, then only the markers that it covers', () => {
+  const markers = [buildMarker('Covered', 0), buildMarker('Live', 0, 'live'), buildMarker('Next door', 2)];
+  const liveAnnotation = getAnnotations(markers, 15).find(({ id }) => id === 'Live');
+  expect(listMarkerIdsAt(liveAnnotation, markers)).toEqual(['Live', 'Covered']);
 });
 
 test('every marker and cluster has an image at each scale', () => {

@@ -1,28 +1,15 @@
-import { StyleSheet, View } from 'react-native';
 import useExternalActions from '../../hooks/useExternalActions';
 import Button from '../ui/Button';
+import ColumnRow from '../ui/ColumnRow';
 
 /** A page's main action, `children`, beside Directions to `position`, which is left out when that is null. */
 export default function ActionPair({ position, label, children }) {
   const { openDirections } = useExternalActions();
+  if (!position) return children;
   return (
-    <View style={styles.row}>
-      <View style={styles.action}>{children}</View>
-      {position && (
-        <View style={styles.action}>
-          <Button
-            variant="secondary"
-            icon="navigate"
-            label="Directions"
-            onPress={() => openDirections(position, label)}
-          />
-        </View>
-      )}
-    </View>
+    <ColumnRow>
+      {children}
+      <Button variant="secondary" icon="navigate" label="Directions" onPress={() => openDirections(position, label)} />
+    </ColumnRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  action: { flexGrow: 1, flexBasis: 130 },
-});

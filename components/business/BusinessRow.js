@@ -29,10 +29,10 @@ export default function BusinessRow({
         <BusinessThumbnail category={category} photoPath={photoPath} icon={icon} />
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+            <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
-            {isLive && <LiveBadge />}
+            {isLive && <LiveBadge style={styles.badge} />}
             {Number.isFinite(distanceMeters) && (
               <AppText variant="detail" color="textMuted" style={styles.distance}>
                 {formatDistance(distanceMeters)}
@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, paddingVertical: 7, gap: 12 },
   text: { flex: 1, gap: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   title: { flexShrink: 1 },
-  distance: { marginLeft: 'auto', flexShrink: 0 },
+  badge: { marginTop: 2 },
+  distance: { marginTop: 2, marginLeft: 'auto', flexShrink: 0 },
 });

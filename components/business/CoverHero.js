@@ -1,7 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CATEGORY_STYLES } from '../../constants/categories';
 import { darkColors } from '../../constants/colors';
-import { RADIUS, SCREEN_PADDING } from '../../constants/layout';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SCREEN_PADDING } from '../../constants/layout';
 import AppText from '../ui/AppText';
 import Gradient from '../ui/Gradient';
 import Icon from '../ui/Icon';
@@ -40,8 +40,8 @@ export default function CoverHero({ category, icon, photoPath, title, topInset, 
           />
         </>
       )}
-      <Gradient colors={shadeColors} locations={[0, 0.45, 1]} end={STRAIGHT_DOWN} style={styles.text}>
-        <AppText role="heading" variant="title" color="onBrand">
+      <Gradient colors={shadeColors} locations={[0, 0.28, 1]} end={STRAIGHT_DOWN} style={styles.text}>
+        <AppText role="heading" variant="title" color="onBrand" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {title}
         </AppText>
         <View style={styles.details}>{children}</View>

@@ -11,8 +11,8 @@ import Touchable from '../ui/Touchable';
 const MAX_DAYS_WITHOUT_MONTH = 13;
 
 /**
- * The card of an event or a popup. `details` follow its times, and `notice` is a warning under them. `accessory` is a sibling of the
- * pressable area, so that a screen reader reaches it separately.
+ * The card of an event or a popup. `details` follow its times, and `notice` is a warning under them.
+ * `accessory` is a sibling of the pressable area, so that a screen reader reaches it separately.
  */
 export default function DatedRow({ occurrence, timezone, title, details, status, notice, accessory, onPress }) {
   const nowMs = useNowMs();

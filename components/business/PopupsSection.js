@@ -31,7 +31,7 @@ export default function PopupsSection({ business }) {
   return (
     <Section title={isMobile ? 'Where to find us' : 'Pop-ups'}>
       {entries.length === 0 && (
-        <EmptySectionCard icon={POPUP_ICON} title="No stops posted" subtitle="Follow to hear when they go live" />
+        <EmptySectionCard icon={POPUP_ICON} title="No stops planned" subtitle="Follow to hear when they go live" />
       )}
       <ExpandableList items={entries} initialCount={3} noun="stops" renderItem={renderEntry} />
     </Section>

@@ -2,6 +2,7 @@ import { EVENT_TYPE_ICONS } from '../../constants/categories';
 import { useNowMs } from '../../contexts/ClockContext';
 import { joinDetails } from '../../functions/shared/formatting';
 import { EVENT_TYPE_LABELS } from '../../functions/shared/labels';
+import { getEffectiveStatus } from '../../functions/shared/savedEvents';
 import useExternalActions from '../../hooks/useExternalActions';
 import { useIsEventSaved } from '../../hooks/useSavedEvents';
 import { getEventLocation } from '../../utils/businessLocation';
@@ -20,13 +21,16 @@ import Section from '../ui/Section';
 import EventFactsCard from './EventFactsCard';
 import OtherDatesSection from './OtherDatesSection';
 
+const EXCEPTION_TITLES = { cancelled: 'This event was cancelled', closed: 'This place is closed that day' };
+
 export default function EventPage({ event, business, isShowingSavedData }) {
   const nowMs = useNowMs();
   const isSaved = useIsEventSaved(event.id);
   const { shareEvent } = useExternalActions();
   const location = getEventLocation(event, business);
-  const isCancelled = event.status === 'cancelled';
-  const isAttendable = !isCancelled && !event.hidden && event.endMs > nowMs;
+  const effectiveStatus = getEffectiveStatus(event, business);
+  const exceptionTitle = EXCEPTION_TITLES[effectiveStatus];
+  const isAttendable = effectiveStatus === 'scheduled' && event.endMs > nowMs;
 
   const heroDetails = (
     <>
@@ -53,7 +57,7 @@ export default function EventPage({ event, business, isShowingSavedData }) {
     >
       {isShowingSavedData && <Banner icon="cloud-offline" title="Showing saved data" />}
       <HiddenBanner content={event} />
-      {isCancelled && <Banner icon="close-circle" color="error" title="This event was cancelled" />}
+      {exceptionTitle && <Banner icon="close-circle" color="error" title={exceptionTitle} />}
       <EventFactsCard event={event} business={business} location={location} />
       {event.description !== '' && (
         <Section title="About">

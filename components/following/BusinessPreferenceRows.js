@@ -32,13 +32,13 @@ export default function BusinessPreferenceRows({ business }) {
   const blockRowProps = block.isOn
     ? {
         icon: 'eye',
-        title: 'Unblock this business',
+        title: 'Unblock this place',
         subtitle: 'It’s hidden from your map and search',
         onPress: block.toggle,
       }
     : {
         icon: 'eye-off',
-        title: 'Block this business',
+        title: 'Block this place',
         subtitle: 'Hide it from your map and search',
         // The sign-in sheet is a guest's confirmation: iOS cannot present it while a dialog is closing.
         onPress: isGuest ? block.toggle : confirmBlock,

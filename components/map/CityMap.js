@@ -25,7 +25,7 @@ export default function CityMap({ currentCity }) {
   const content = useMapContent(currentCity, camera);
   const { city, timezone, filters, markers, userPosition } = content;
 
-  const selectedMarkers = markers.filter(({ id }) => selection.selectedIds.includes(id));
+  const selectedMarkers = selection.selectedIds.flatMap((selectedId) => markers.filter(({ id }) => id === selectedId));
   const pageIndex = selection.pageIndex % selectedMarkers.length;
   const selectedMarker = selectedMarkers[pageIndex];
   if (selection.hasSelection && !selectedMarker) selection.clearSelection();
@@ -64,7 +64,8 @@ export default function CityMap({ currentCity }) {
               <Chip
                 isRaised
                 icon="layers"
-                label={`${pageIndex + 1} of ${selectedMarkers.length} here · Next`}
+                label={`Next · ${pageIndex + 1}/${selectedMarkers.length}`}
+                aria-label={`Next place here, showing ${pageIndex + 1} of ${selectedMarkers.length}`}
                 onPress={selection.showNextPage}
               />
             )

@@ -4,13 +4,14 @@ import { RADIUS, SCREEN_PADDING } from '../../constants/layout';
 import { ALL_CHIPS } from '../../constants/mapChips';
 import { useTheme } from '../../contexts/ThemeContext';
 import { CONTROL_GAP } from '../../hooks/map/useMapLayout';
+import useBackButton from '../../hooks/useBackButton';
 import { updateMapFilters } from '../../stores/mapFilterStore';
 import { isDateWindow } from '../../utils/map/filters';
 import Chip from '../ui/Chip';
+import { getRaisedStyle } from '../ui/raisedStyle';
 import DayButton from './DayButton';
 import DayPicker from './DayPicker';
 import FilterChip from './FilterChip';
-import { getRaisedStyle } from './raisedStyle';
 import WindowControl from './WindowControl';
 
 // The filter sheet turns these on. Over the map they appear only while on, so that they are not forgotten.
@@ -24,6 +25,7 @@ function MapFilterRows({ filters, timezone }) {
   const { colors } = useTheme();
   const [isPickingDay, setIsPickingDay] = useState(false);
   const { windowKey } = filters;
+  useBackButton(isPickingDay, () => setIsPickingDay(false));
 
   function selectWindow(newWindowKey) {
     updateMapFilters({ windowKey: newWindowKey });

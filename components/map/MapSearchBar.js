@@ -7,8 +7,8 @@ import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
+import { getRaisedStyle } from '../ui/raisedStyle';
 import Touchable from '../ui/Touchable';
-import { getRaisedStyle } from './raisedStyle';
 
 export default function MapSearchBar({ cityId, timezone, activeFilterCount }) {
   const { colors } = useTheme();

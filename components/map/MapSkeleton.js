@@ -5,6 +5,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import useMapLayout, { CONTROL_GAP, SEARCH_BAR_HEIGHT } from '../../hooks/map/useMapLayout';
 import Skeleton from '../ui/Skeleton';
 import SkeletonRows from '../ui/SkeletonRows';
+import TabBarBackdrop from '../ui/TabBarBackdrop';
 
 export default function MapSkeleton() {
   const { colors } = useTheme();
@@ -20,6 +21,7 @@ export default function MapSkeleton() {
         <Skeleton width="45%" height={22} />
         <SkeletonRows />
       </View>
+      <TabBarBackdrop color={colors.surface} />
     </>
   );
 }
@@ -30,8 +32,8 @@ const styles = StyleSheet.create({
     padding: SCREEN_PADDING,
     paddingTop: 24,
     gap: 14,
-    borderTopLeftRadius: RADIUS.large,
-    borderTopRightRadius: RADIUS.large,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
 });

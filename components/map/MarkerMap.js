@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { isInBounds } from '../../functions/shared/geo';
 import { useLocationPermission } from '../../hooks/useLocation';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { getExpansionZoom, selectAnnotations } from '../../utils/map/annotations';
+import { getExpansionZoom, listMarkerIdsAt, selectAnnotations } from '../../utils/map/annotations';
 import LivePulses from './LivePulses';
 import MapMarker from './MapMarker';
 import ThemedMap from './ThemedMap';
@@ -29,7 +29,7 @@ export default function MarkerMap({ mapRef, camera, layout, markers, selectedId,
   // A ref keeps the press handler the same while the camera moves, so that no marker renders again.
   const viewRef = useRef(null);
   useLayoutEffect(() => {
-    viewRef.current = { zoom, size: layout.visibleSize };
+    viewRef.current = { zoom, size: layout.visibleSize, markers };
   });
 
   const handleMarkerPress = useCallback(
@@ -37,7 +37,7 @@ export default function MarkerMap({ mapRef, camera, layout, markers, selectedId,
       const expansionZoom = getExpansionZoom(annotation.markers, viewRef.current);
       playSelectionHaptic();
       moveTo(annotation, expansionZoom);
-      onSelect(expansionZoom === null ? annotation.markers.map(({ id }) => id) : []);
+      onSelect(expansionZoom === null ? listMarkerIdsAt(annotation, viewRef.current.markers) : []);
     },
     [moveTo, onSelect],
   );

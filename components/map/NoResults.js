@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import useIsOnline from '../../hooks/useIsOnline';
 import { clearMapFilters, updateMapFilters } from '../../stores/mapFilterStore';
+import { describeLoadFailure } from '../../utils/loadFailure';
 import { countActiveFilters } from '../../utils/map/filters';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
-import ErrorState from '../ui/ErrorState';
 import IconTile from '../ui/IconTile';
 import SkeletonRows from '../ui/SkeletonRows';
 
@@ -19,14 +20,19 @@ function getSuggestion(filters) {
 }
 
 // Laid out as a row, since the half-raised sheet of a small phone has no room for an EmptyState.
-function Notice({ icon, title, action }) {
+function Notice({ icon, title, message, action }) {
   return (
     <View style={styles.notice}>
-      <View style={styles.message}>
+      <View style={styles.row}>
         <IconTile icon={icon} size={48} />
-        <AppText variant="rowTitle" style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.text}>
+          <AppText variant="rowTitle">{title}</AppText>
+          {Boolean(message) && (
+            <AppText variant="detail" color="textMuted">
+              {message}
+            </AppText>
+          )}
+        </View>
       </View>
       {action && <Button isCompact variant="secondary" {...action} />}
     </View>
@@ -35,20 +41,28 @@ function Notice({ icon, title, action }) {
 
 /** Says why the sheet has no rows, and what to do next. `content` comes from `useMapContent`. */
 export default function NoResults({ content: { city, filters, query }, homeCityName, onMoveHome }) {
+  const isOnline = useIsOnline();
   if (!city) {
     const action = { label: `Back to ${homeCityName}`, onPress: onMoveHome };
     return <Notice icon="compass" title="Flambeau isn’t in this area yet" action={action} />;
   }
   if (query.isLoading) return <SkeletonRows style={styles.skeleton} />;
-  if (!query.hasAreaData) return <ErrorState isCompact onRetry={query.retry} />;
+  if (!query.hasAreaData) {
+    return (
+      <Notice
+        {...describeLoadFailure(isOnline)}
+        action={{ label: 'Try again', icon: 'refresh', onPress: query.retry }}
+      />
+    );
+  }
   return (
     <Notice icon="moon" title="Nothing on here yet — try another time or filter" action={getSuggestion(filters)} />
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingTop: 4, gap: 12 },
-  message: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  title: { flex: 1 },
+  notice: { paddingTop: 2, gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1 },
   skeleton: { paddingTop: 7 },
 });

@@ -6,7 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { describeBusiness } from '../../functions/shared/descriptions';
 import { formatDistance, joinDetails } from '../../functions/shared/formatting';
 import { getDistanceMeters } from '../../functions/shared/geo';
-import { openDirections } from '../../utils/directions';
+import useExternalActions from '../../hooks/useExternalActions';
 import { listMarkerLines } from '../../utils/map/markerText';
 import { getBusinessStatus } from '../../utils/statusLabels';
 import BusinessThumbnail from '../business/BusinessThumbnail';
@@ -16,15 +16,16 @@ import Button from '../ui/Button';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 import LiveBadge from '../ui/LiveBadge';
+import { getRaisedStyle } from '../ui/raisedStyle';
 import Touchable from '../ui/Touchable';
 import MarkerLines from './MarkerLines';
-import { getRaisedStyle } from './raisedStyle';
 
 /** The card of the selected marker. `pager` sits above it when several markers share the position. */
 export default function PreviewCard({ marker, userPosition, layout, pager, onClose }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const nowMs = useNowMs();
+  const { openDirections } = useExternalActions();
   const { business } = marker;
   const status = getBusinessStatus(business, nowMs);
   const distance = userPosition && formatDistance(getDistanceMeters(userPosition, marker));
@@ -35,7 +36,7 @@ export default function PreviewCard({ marker, userPosition, layout, pager, onClo
     <View style={[styles.frame, { bottom: layout.bottom }]}>
       <View style={styles.controls}>
         {pager}
-        <IconButton variant="raised" icon="close" label="Close preview" onPress={onClose} />
+        <IconButton variant="raised" icon="close" label="Close preview" onPress={onClose} style={styles.closeButton} />
       </View>
       <View
         aria-live="polite"
@@ -45,7 +46,7 @@ export default function PreviewCard({ marker, userPosition, layout, pager, onClo
       >
         <ScrollView alwaysBounceVertical={false}>
           <Touchable
-            accessibilityHint="Opens the business page"
+            accessibilityHint="Opens this place’s page"
             onPress={() => navigation.navigate('Business', { businessId: business.id })}
           >
             <View style={styles.header}>
@@ -86,13 +87,8 @@ export default function PreviewCard({ marker, userPosition, layout, pager, onClo
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING, gap: 8, pointerEvents: 'box-none' },
-  controls: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    gap: 8,
-    pointerEvents: 'box-none',
-  },
+  controls: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  closeButton: { marginLeft: 'auto' },
   card: { padding: 14, borderRadius: RADIUS.large, gap: 14 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   titles: { flex: 1, gap: 1 },

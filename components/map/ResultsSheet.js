@@ -1,15 +1,19 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '../../constants/layout';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { FULL_SHEET_INDEX, HALF_SHEET_INDEX } from '../../hooks/map/useMapLayout';
+import useBackButton from '../../hooks/useBackButton';
 import useTabBarInset from '../../hooks/useTabBarInset';
 import { formatResultCount } from '../../utils/map/markerText';
 import AppText from '../ui/AppText';
+import SheetBackground from '../ui/SheetBackground';
+import SheetHandle from '../ui/SheetHandle';
+import TabBarBackdrop from '../ui/TabBarBackdrop';
 import Touchable from '../ui/Touchable';
 import MarkerRow from './MarkerRow';
 
@@ -20,6 +24,7 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 export default function ResultsSheet({ content, layout: { snapPoints, index, onChange }, accessory, emptyState }) {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const isFocused = useIsFocused();
   const tabBarInset = useTabBarInset();
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const sheetRef = useRef(null);
@@ -27,6 +32,7 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
   const sheetTop = useSharedValue(height);
   const { rows, filters, areaName, query, userPosition } = content;
   const isRaised = index === FULL_SHEET_INDEX;
+  useBackButton(isRaised, () => sheetRef.current.snapToIndex(HALF_SHEET_INDEX));
 
   const minAccessoryBottom = height - snapPoints[HALF_SHEET_INDEX];
   const accessoryStyle = useAnimatedStyle(() => ({
@@ -39,7 +45,9 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
 
   return (
     <>
-      <Animated.View style={[styles.accessory, accessoryStyle]}>{accessory}</Animated.View>
+      <Animated.View aria-hidden={isRaised} style={[styles.accessory, accessoryStyle]}>
+        {accessory}
+      </Animated.View>
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -47,10 +55,10 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
         enableDynamicSizing={false}
         index={index}
         snapPoints={snapPoints}
-        onChange={onChange}
-        backgroundStyle={[styles.background, { backgroundColor: colors.surface, boxShadow: colors.raisedShadow }]}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: colors.fieldBorder }]}
+        // A hidden screen can be laid out with no height, which the sheet reports as a move to its lowest index.
+        onChange={isFocused ? onChange : undefined}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
       >
         <Touchable
           aria-expanded={isRaised}
@@ -88,22 +96,14 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
           />
         </View>
       </BottomSheet>
-      <LinearGradient
-        colors={[`${colors.surface}00`, colors.surface]}
-        locations={[0, 0.3]}
-        style={[styles.tabBarBackdrop, { height: tabBarInset + 12 }]}
-      />
+      <TabBarBackdrop color={colors.surface} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   accessory: { position: 'absolute', top: -MIN_TOUCH_SIZE - 12, right: SCREEN_PADDING },
-  background: { borderRadius: 0, borderTopLeftRadius: RADIUS.large, borderTopRightRadius: RADIUS.large },
-  handle: { paddingTop: 8, paddingBottom: 4 },
-  handleIndicator: { width: 40 },
   header: { minHeight: 36, paddingHorizontal: SCREEN_PADDING, flexDirection: 'row', alignItems: 'center', gap: 12 },
   areaName: { flex: 1, textAlign: 'right' },
   list: { flex: 1 },
-  tabBarBackdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

@@ -18,7 +18,7 @@ export default function AccountSection({ isModerator }) {
         />
         <ListRow
           icon="eye-off"
-          title="Blocked businesses"
+          title="Blocked places"
           subtitle="Kept off your map and search"
           onPress={() => navigation.navigate('BlockedBusinesses')}
         />

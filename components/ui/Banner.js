@@ -5,7 +5,7 @@ import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
-/** A one-line notice. `detail` is trailing text, and `action` holds Button props. */
+/** A notice. `detail` trails the title, or wraps under it, and `action` holds Button props. */
 export default function Banner({ icon, color = 'warning', title, message, detail, action, style }) {
   const { colors } = useTheme();
   return (
@@ -15,18 +15,22 @@ export default function Banner({ icon, color = 'warning', title, message, detail
     >
       <Icon name={icon} color={color} />
       <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="label" style={styles.title}>
+            {title}
+          </AppText>
+          {Boolean(detail) && (
+            <AppText variant="detail" color="textMuted">
+              {detail}
+            </AppText>
+          )}
+        </View>
         {Boolean(message) && (
           <AppText variant="detail" color="textMuted">
             {message}
           </AppText>
         )}
       </View>
-      {Boolean(detail) && (
-        <AppText variant="detail" color="textMuted" style={styles.detail}>
-          {detail}
-        </AppText>
-      )}
       {action && <Button isCompact variant="text" style={styles.action} {...action} />}
     </View>
   );
@@ -42,6 +46,13 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   text: { flex: 1, paddingVertical: 10 },
-  detail: { maxWidth: '45%', textAlign: 'right' },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  title: { flexShrink: 1 },
   action: { marginRight: -12 },
 });

@@ -2,17 +2,18 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import AppText from './AppText';
+import { getRaisedStyle } from './raisedStyle';
 
-/** A centered modal card. Android's back button and a press outside call `onDismiss`. */
+/** A centered modal card. Android's back button, VoiceOver's escape and a press outside call `onDismiss`. */
 export default function Dialog({ title, onDismiss, children }) {
   const { colors } = useTheme();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onDismiss}>
-      <View style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
+      <View onAccessibilityEscape={onDismiss} style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
         <Pressable aria-hidden onPress={onDismiss} style={StyleSheet.absoluteFill} />
         <ScrollView
           bounces={false}
-          style={[styles.card, { backgroundColor: colors.surface }]}
+          style={[styles.card, getRaisedStyle(colors), { backgroundColor: colors.surface }]}
           contentContainerStyle={styles.content}
         >
           <AppText role="heading" variant="sheetTitle" isCentered>

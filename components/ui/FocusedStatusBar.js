@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 
-/** Light status bar content, for a screen with a dark header, while that screen is focused. */
+/** Light status bar content, for a screen that is dark at the top, while that screen is focused. */
 export default function FocusedStatusBar() {
   return useIsFocused() ? <StatusBar style="light" /> : null;
 }

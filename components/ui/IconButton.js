@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import Icon from './Icon';
+import { getRaisedStyle } from './raisedStyle';
 import Touchable from './Touchable';
 
 function getVariants(colors) {
@@ -10,12 +11,7 @@ function getVariants(colors) {
     tinted: { iconColor: 'link', backgroundColor: colors.surfaceTinted },
     translucent: { iconColor: 'onBrand', backgroundColor: colors.translucent, borderColor: colors.translucentBorder },
     overPhoto: { iconColor: 'onBrand', backgroundColor: colors.scrim, borderColor: colors.translucentBorder },
-    raised: {
-      iconColor: 'link',
-      backgroundColor: colors.surfaceRaised,
-      borderColor: colors.surfaceRaisedBorder,
-      boxShadow: colors.raisedShadow,
-    },
+    raised: { iconColor: 'link', ...getRaisedStyle(colors) },
   };
 }
 

@@ -1,8 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import Icon from './Icon';
 
 export default function InlineError({ message, icon = 'alert-circle', color = 'error', style }) {
+  // Only Android announces a live region.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={[styles.row, style]}>

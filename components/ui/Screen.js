@@ -7,6 +7,7 @@ import { SCREEN_PADDING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import useTabBarInset from '../../hooks/useTabBarInset';
 import HeroHeader from './HeroHeader';
+import TabBarBackdrop from './TabBarBackdrop';
 
 const FOCUSED_FIELD_MARGIN = 48;
 
@@ -39,6 +40,7 @@ export default function Screen({ footer, scrollRef, children, ...headerProps }) 
           {children}
         </KeyboardAwareScrollView>
       )}
+      {isTab && <TabBarBackdrop color={colors.background} />}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View

@@ -3,6 +3,7 @@ import { MAX_CONTROL_FONT_SCALE, RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { playSelectionHaptic } from '../../utils/haptics';
 import AppText from './AppText';
+import { getRaisedStyle } from './raisedStyle';
 import Touchable from './Touchable';
 
 const HIT_SLOP = { top: 4, bottom: 4 };
@@ -10,9 +11,7 @@ const HIT_SLOP = { top: 4, bottom: 4 };
 /** `options` is `[{ value, label }]`. `isRaised` is for a control over the map. */
 export default function SegmentedControl({ label, options, value, onChange, isRaised, style }) {
   const { colors } = useTheme();
-  const trackStyle = isRaised
-    ? { backgroundColor: colors.surfaceRaised, borderColor: colors.surfaceRaisedBorder, boxShadow: colors.raisedShadow }
-    : { backgroundColor: colors.surfaceTinted };
+  const trackStyle = isRaised ? getRaisedStyle(colors) : { backgroundColor: colors.surfaceTinted };
 
   function selectValue(newValue) {
     playSelectionHaptic();

@@ -2,17 +2,20 @@ import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorho
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import AppText from './AppText';
+import FocusedStatusBar from './FocusedStatusBar';
 import IconButton from './IconButton';
+import SheetBackground from './SheetBackground';
+import SheetHandle from './SheetHandle';
 import { TextInputContext } from './TextInputContext';
 
 /**
  * The frame of a route with `isSheet`. It closes by going back, so Android's back button and
  * `useEditorExit` apply. Pass `isDirty` to stop a swipe from discarding typed text.
+ * `footerComponent` renders a SheetFooter.
  */
-export default function Sheet({ title, subtitle, accessory, isDirty, children }) {
+export default function Sheet({ title, subtitle, accessory, isDirty, footerComponent, children }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -22,20 +25,23 @@ export default function Sheet({ title, subtitle, accessory, isDirty, children })
   }
 
   return (
-    <View style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
+    <View onAccessibilityEscape={closeSheet} style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
+      <FocusedStatusBar />
       <Pressable aria-hidden onPress={closeSheet} style={StyleSheet.absoluteFill} />
       <BottomSheet
         accessible={false}
         enablePanDownToClose={!isDirty}
+        footerComponent={footerComponent}
         keyboardBlurBehavior="restore"
         topInset={insets.top + 8}
         onClose={closeSheet}
-        backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-        handleIndicatorStyle={[styles.handle, { backgroundColor: colors.fieldBorder }]}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
       >
         <BottomSheetScrollView
+          enableFooterMarginAdjustment={Boolean(footerComponent)}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
+          contentContainerStyle={[styles.content, { paddingBottom: 16 + (footerComponent ? 0 : insets.bottom) }]}
         >
           <View style={styles.header}>
             <View style={styles.titles}>
@@ -56,9 +62,7 @@ export default function Sheet({ title, subtitle, accessory, isDirty, children })
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
-  background: { borderRadius: 0, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  handle: { width: 40 },
-  content: { paddingHorizontal: 20, gap: 16 },
+  content: { paddingTop: 6, paddingHorizontal: 20, gap: 16 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   titles: { flex: 1, gap: 2 },
   closeButton: { marginRight: -10, alignSelf: 'flex-start' },

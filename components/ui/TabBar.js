@@ -5,6 +5,7 @@ import useTabBarInset from '../../hooks/useTabBarInset';
 import { playSelectionHaptic } from '../../utils/haptics';
 import AppText from './AppText';
 import Icon from './Icon';
+import { getRaisedStyle } from './raisedStyle';
 import Touchable from './Touchable';
 
 /** The floating pill. `tabs` is `[{ key, label, icon, isSelected, onPress }]`. `centerAction` sits between them. */
@@ -29,7 +30,13 @@ export default function TabBar({ tabs, centerAction }) {
         style={styles.tab}
       >
         <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-        <AppText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <AppText
+          variant="caption"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {label}
         </AppText>
       </Touchable>
@@ -37,18 +44,7 @@ export default function TabBar({ tabs, centerAction }) {
   }
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {
-          bottom,
-          backgroundColor: colors.surfaceRaised,
-          borderColor: colors.surfaceRaisedBorder,
-          boxShadow: colors.raisedShadow,
-        },
-      ]}
-    >
+    <View role="tablist" style={[styles.bar, getRaisedStyle(colors), { bottom }]}>
       {tabs.slice(0, middleIndex).map(renderTab)}
       {centerAction}
       {tabs.slice(middleIndex).map(renderTab)}
@@ -64,7 +60,6 @@ const styles = StyleSheet.create({
     height: TAB_BAR_HEIGHT,
     paddingHorizontal: 4,
     borderRadius: RADIUS.sheet,
-    borderWidth: 1,
     flexDirection: 'row',
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useMapFocusStore } from '../../stores/mapFocusStore';
+import useBackButton from '../useBackButton';
 
 const NO_SELECTION = [];
 
@@ -21,17 +20,7 @@ export default function useMarkerSelection() {
   const clearSelection = useCallback(() => setSelectedIds(NO_SELECTION), []);
 
   useEffect(() => useMapFocusStore.subscribe(clearSelection), [clearSelection]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasSelection || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        clearSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [hasSelection, clearSelection]),
-  );
+  useBackButton(hasSelection, clearSelection);
 
   return {
     selectedIds,

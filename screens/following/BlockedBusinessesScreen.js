@@ -44,7 +44,7 @@ export default function BlockedBusinessesScreen() {
           icon="eye-off"
           hasMarkers={false}
           title="Nothing blocked"
-          message="Block a business from its page to keep it off your map and out of search."
+          message="Block a place from its page to keep it off your map and out of search."
         />
       );
     }
@@ -59,7 +59,7 @@ export default function BlockedBusinessesScreen() {
   }
 
   return (
-    <Screen title="Blocked businesses">
+    <Screen title="Blocked places">
       <QueryView query={query}>{renderBlocks}</QueryView>
     </Screen>
   );

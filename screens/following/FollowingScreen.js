@@ -34,9 +34,9 @@ export default function FollowingScreen() {
         <SavedDataBanner query={query} />
         <MemberListEmptyState
           icon="heart"
-          title="Follow your favorite spots."
+          title="Follow your favorite places."
           message="Tap Follow on a bar, truck or pop-up to hear the moment it goes live."
-          signInLabel="Sign in to see who you follow"
+          signInLabel="Sign in to see your places"
         />
       </Screen>
     );

@@ -39,12 +39,12 @@ export default function LocationIntroScreen({ navigation }) {
             With your location, the closest deals, trucks and shows come first.
           </AppText>
           <View>
-            <ListRow icon="walk" title="Know how far it is" subtitle="Each place shows its distance." />
+            <ListRow icon="walk" title="Know how far it is" subtitle="Each place shows its distance" />
             <ListRow
               icon="lock-closed"
               iconColor="success"
               title="Only while the app is open"
-              subtitle="Businesses never see where you are."
+              subtitle="Places never see where you are"
             />
           </View>
         </View>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import DayPicker from '../../components/map/DayPicker';
 import FilterChip from '../../components/map/FilterChip';
@@ -5,6 +6,7 @@ import WindowControl from '../../components/map/WindowControl';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Sheet from '../../components/ui/Sheet';
+import SheetFooter from '../../components/ui/SheetFooter';
 import SwitchRow from '../../components/ui/SwitchRow';
 import { CATEGORY_CHIPS, ITEM_CHIPS } from '../../constants/mapChips';
 import useMapFilters from '../../hooks/map/useMapFilters';
@@ -33,8 +35,17 @@ function ChipList({ chips }) {
   );
 }
 
+function FiltersFooter(footerProps) {
+  const navigation = useNavigation();
+  return (
+    <SheetFooter {...footerProps}>
+      <Button label="Show on the map" onPress={navigation.goBack} />
+    </SheetFooter>
+  );
+}
+
 /** `timezone` is that of the city in view. Each change applies to the map at once. */
-export default function MapFiltersScreen({ navigation, route }) {
+export default function MapFiltersScreen({ route }) {
   const { timezone } = route.params;
   const filters = useMapFilters(timezone);
   const requireSignIn = useRequireSignIn();
@@ -49,6 +60,7 @@ export default function MapFiltersScreen({ navigation, route }) {
   return (
     <Sheet
       title="Filters"
+      footerComponent={FiltersFooter}
       accessory={
         countActiveFilters(filters) > 0 && <Button isCompact variant="text" label="Clear" onPress={clearMapFilters} />
       }
@@ -80,7 +92,6 @@ export default function MapFiltersScreen({ navigation, route }) {
           onChange={setFollowingOnly}
         />
       </View>
-      <Button label="Show on the map" onPress={navigation.goBack} />
     </Sheet>
   );
 }

@@ -58,9 +58,7 @@ export default function AboutScreen() {
         ))}
       </Card>
       <Section title="Data credits">
-        <AppText color="textMuted">
-          Businesses post their own specials and events. Listings can start from open data.
-        </AppText>
+        <AppText color="textMuted">Owners post their own specials and events. Some places come from open data.</AppText>
         <QueryView query={citiesQuery} skeleton={<SkeletonRows rowCount={1} />} isCompact>
           {(cities) => cities.filter(({ credits }) => credits.length > 0).map(renderCityCredits)}
         </QueryView>

@@ -19,6 +19,7 @@ import { useUserId } from '../../hooks/useSession';
 export default function ProfileScreen({ navigation }) {
   const isMember = useUserId() !== null;
   const profileQuery = useProfile();
+  const isBeingDeleted = profileQuery.data === null;
   const scrollRef = useRef(null);
 
   // Sign out is at the bottom, and its result shows at the top.
@@ -29,16 +30,19 @@ export default function ProfileScreen({ navigation }) {
   return (
     <Screen title="Profile" overline={isMember ? 'Your account' : 'Browsing as a guest'} scrollRef={scrollRef}>
       <SavedDataBanner query={profileQuery} />
-      {isMember ? <MemberCard profile={profileQuery.data} isLoading={profileQuery.isLoading} /> : <GuestCard />}
-      {profileQuery.data === null && (
+      {isBeingDeleted ? (
         <Banner
           icon="alert-circle"
           title="This account is being deleted"
           message="If that was interrupted, finish it now."
           action={{ label: 'Finish', onPress: () => navigation.navigate('DeleteAccount') }}
         />
+      ) : (
+        <>
+          {isMember ? <MemberCard profile={profileQuery.data} isLoading={profileQuery.isLoading} /> : <GuestCard />}
+          <MyBusinessesSection />
+        </>
       )}
-      <MyBusinessesSection />
       {isMember && (
         <QueryView query={profileQuery} skeleton={<SkeletonRows rowCount={2} />} isCompact>
           {(profile) => profile && <AlertsSection profile={profile} />}

@@ -18,8 +18,8 @@ const DEFAULT_HEADING = {
 const HEADINGS_BY_INTENT = {
   follow: { title: 'Sign in to follow', subtitle: 'Hear the moment your places go live.' },
   save: { title: 'Sign in to save', subtitle: 'Keep it in your Schedule, even offline.' },
-  claim: { title: 'Sign in to claim', subtitle: 'Post specials and go live, for free.' },
-  report: { title: 'Sign in to report', subtitle: 'The business won’t see who sent it.' },
+  claim: { title: 'Sign in to claim', subtitle: 'Post specials and Go Live, for free.' },
+  report: { title: 'Sign in to report', subtitle: 'The owner won’t see who sent it.' },
   block: { title: 'Sign in to block', subtitle: 'Keep this place off your map.' },
   join: { title: 'Sign in to join', subtitle: 'Help run a business from your account.' },
 };

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import { getClusterImageName, getMarkerImageName } from '../../constants/markers';
-import { isInBounds } from '../../functions/shared/geo';
+import { getDistanceMeters, isInBounds } from '../../functions/shared/geo';
 import { TILE_SIZE, getBoundsAtZoom, getBoundsCenter, getEnclosingBounds, getZoomToFit } from './viewport';
 
 // An `annotation` is one image on the map, `{ id, lat, lng, imageName, label, zIndex, markers }`,
@@ -12,6 +12,9 @@ const TREE_NODE_SIZE = 16;
 const WORLD_BOUNDING_BOX = [-180, -85, 180, 85];
 const MAX_EXPANSION_ZOOM = 19;
 const EXPANSION_MARGIN_ZOOM = 0.7;
+
+// Markers closer than this overlap even at the highest zoom.
+const SAME_POSITION_RADIUS_METERS = 6;
 
 // Markers are mounted beyond the screen's edges, so that a short pan finds them in place.
 const MOUNTED_AREA_SCALE = 1.6;
@@ -103,4 +106,12 @@ export function selectAnnotations(markers, { bounds, zoom, screenSize: { width, 
 export function getExpansionZoom(markers, { zoom, size }) {
   const fittingZoom = getZoomToFit(getEnclosingBounds(markers), size) - EXPANSION_MARGIN_ZOOM;
   return fittingZoom > MAX_EXPANSION_ZOOM || zoom >= MAX_EXPANSION_ZOOM ? null : Math.max(fittingZoom, zoom + 1);
+}
+
+/** Lists the IDs of the markers of `annotation`, then of the other `markers` that it covers. */
+export function listMarkerIdsAt(annotation, markers) {
+  const coveredMarkers = markers.filter(
+    (marker) => getDistanceMeters(annotation, marker) <= SAME_POSITION_RADIUS_METERS,
+  );
+  return [...new Set([...annotation.markers, ...coveredMarkers].map(({ id }) => id))];
 }

@@ -17,14 +17,6 @@ function enablePasskeys(page) {
   });
 }
 
-function scrollToText(page, text) {
-  return page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
 async function readMailedCode(firestore, email) {
   const { docs } = await firestore.collection('devMail').where('to', '==', email).get();
   return docs[0].get('subject').slice(0, 6);
@@ -128,7 +120,7 @@ export async function captureMemberProfile({ open, seed, nowMs }) {
   await addPasskey('ios', 40 * DAY_MS, new Date(nowMs - 3 * HOUR_MS));
   await addPasskey('android', 2 * DAY_MS, null);
 
-  const { page, navigate, press, fill, waitForText, setOnline, capture } = await open({
+  const { page, navigate, press, fill, scrollTo, waitForText, setOnline, capture } = await open({
     user,
     notifications: { permission: 'denied' },
   });
@@ -143,9 +135,9 @@ export async function captureMemberProfile({ open, seed, nowMs }) {
   await press('Close');
   await press('Discard');
 
-  await scrollToText(page, 'Home city');
+  await scrollTo('Home city');
   await capture('profile-preferences');
-  await scrollToText(page, 'Delete account');
+  await scrollTo('Delete account');
   await capture('profile-account');
 
   await press('Passkeys');
@@ -169,8 +161,29 @@ export async function captureMemberProfile({ open, seed, nowMs }) {
   await press('Sign out');
   await capture('profile-sign-out-offline');
   await press('Stay signed in');
-  await scrollToText(page, 'Showing saved data');
+  await scrollTo('Showing saved data');
   await capture('profile-offline');
+}
+
+export async function captureInterruptedDeletion({ open, seed, firestore }) {
+  const user = await seed.addUser({ id: DEMO_CITY_ID }, { email: createEmail('ana') });
+  await firestore.doc(`users/${user.id}`).delete();
+  const { navigate, waitForText, capture } = await open({ user });
+  await navigate(...PROFILE_ROUTE);
+  await waitForText('being deleted');
+  await capture('profile-finish-deletion');
+}
+
+export async function captureCrash({ open }) {
+  const { page, navigate, waitForText, capture } = await open();
+  await page.evaluate(() => {
+    window.preview.dependencies.passkeys.isSupported = () => {
+      throw new Error('Simulated failure during render');
+    };
+  });
+  await navigate('SignIn');
+  await waitForText('Our torch went out');
+  await capture('app-crash');
 }
 
 export async function captureWebPages({ open }) {

@@ -1,9 +1,12 @@
 import { addDays, getServiceDate } from '../../../functions/shared/cityTime.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/shared/durations.js';
-import { getWebBaseUrl } from '../../settings.js';
+import { DEMO_CITY_ID, getWebBaseUrl } from '../../settings.js';
 
 const DEMO_BAR_ID = 'demo-copper-pelican';
 const DEMO_TRUCK_ID = 'demo-roux-on-wheels';
+
+const LONG_NAME = 'Madame Thibodeaux’s Oyster Saloon & Zydeco Social Club 🦪🎺';
+const FULL_GALLERY_PHOTO_COUNT = 20;
 
 // Keeps a heading clear of the title bar.
 const SCROLL_MARGIN = '120px';
@@ -35,6 +38,14 @@ export async function captureSearch({ open }) {
   await app.capture('search-empty');
   await app.press('Clear search');
   await app.capture('search-suggestions');
+
+  await app.page.route('**/searchCity', () => {});
+  await app.fill('Search the city', 'jambalaya');
+  await app.capture('search-loading');
+  await app.page.route('**/searchCity', (route) => route.abort());
+  await app.fill('Search the city', 'sazerac');
+  await app.waitForText('We couldn’t search the whole city');
+  await app.capture('search-error');
 
   await app.setOnline(false);
   await app.fill('Search the city', 'oysters');
@@ -84,7 +95,7 @@ async function seedExceptions(seed, city, nowMs) {
   const today = getServiceDate(nowMs, city.timezone);
   const tonightMs = nowMs + 2 * HOUR_MS + 25 * MINUTE_MS;
   const business = await seed.addBusiness(city, {
-    name: 'Madame Thibodeaux’s Oyster Saloon & Zydeco Social Club 🦪🎺',
+    name: LONG_NAME,
     category: 'restaurant',
     hours: [0, 2, 3, 4, 5, 6].flatMap((day) => [
       { day, open: '11:00', close: '14:30' },
@@ -103,7 +114,11 @@ async function seedExceptions(seed, city, nowMs) {
   });
   await seed.addEvent(business, { seriesId: business.id, startMs: tonightMs, status: 'cancelled' });
   await seed.addEvent(business, { seriesId: business.id, startMs: tonightMs + 7 * DAY_MS });
-  await seed.addEvent(business, { title: 'Sunday fais do-do', type: 'live_music', startMs: tonightMs + 2 * DAY_MS });
+  const closedDayEvent = await seed.addEvent(business, {
+    title: 'Sunday fais do-do',
+    type: 'live_music',
+    startMs: tonightMs + 2 * DAY_MS,
+  });
   const cancelledEvent = await seed.addEvent(business, {
     title: 'The Twelfth Annual Krewe of Shuckers Masquerade Ball and Midnight Second Line 🎭',
     type: 'festival',
@@ -111,13 +126,24 @@ async function seedExceptions(seed, city, nowMs) {
     startMs: tonightMs + 30 * DAY_MS,
     status: 'cancelled',
   });
-  return { business, cancelledEvent };
+  return { business, cancelledEvent, closedDayEvent };
 }
 
-export async function captureBusinessStates({ open, seed, nowMs }) {
+async function seedFullGallery(seed, firestore, city) {
+  const { docs } = await firestore
+    .collection('businesses')
+    .where('cityId', '==', DEMO_CITY_ID)
+    .select('photoUrls')
+    .get();
+  const photoUrls = docs.flatMap((document) => document.get('photoUrls')).slice(0, FULL_GALLERY_PHOTO_COUNT);
+  return seed.addBusiness(city, { name: LONG_NAME, photoUrls });
+}
+
+export async function captureBusinessStates({ open, seed, firestore, nowMs }) {
   const city = await seed.addCity();
-  const { business, cancelledEvent } = await seedExceptions(seed, city, nowMs);
+  const { business, cancelledEvent, closedDayEvent } = await seedExceptions(seed, city, nowMs);
   const unclaimedBusiness = await seed.addBusiness(city, { name: 'Corner Pocket Coffee', category: 'coffee' });
+  const galleryBusiness = await seedFullGallery(seed, firestore, city);
   const app = await open({ preferences: { homeCityId: city.id } });
 
   await app.navigate('Business', { businessId: business.id });
@@ -128,6 +154,15 @@ export async function captureBusinessStates({ open, seed, nowMs }) {
   await app.navigate('Event', { eventId: cancelledEvent.id });
   await app.waitForText('This event was cancelled');
   await app.capture('event-cancelled');
+  await app.navigate('Event', { eventId: closedDayEvent.id });
+  await app.waitForText('This place is closed');
+  await app.capture('event-closed-day');
+
+  await app.navigate('Business', { businessId: galleryBusiness.id });
+  await app.waitForText('20 photos');
+  await app.capture('business-long-photo');
+  await scrollToHeading(app, 'Photos');
+  await app.capture('business-20-photos');
 
   await app.navigate('Business', { businessId: unclaimedBusiness.id });
   await app.waitForText('No specials posted');

@@ -1,6 +1,11 @@
+import { buildBusinessDocument } from '../../../functions/shared/businesses.js';
 import { HOUR_MS } from '../../../functions/shared/durations.js';
+import { PORTS } from '../../settings.js';
 
 const MAX_DRAG_COUNT = 30;
+
+// MAX_RESULT_COUNT of services/mapService.js, which Node cannot import.
+const TRUNCATING_BUSINESS_COUNT = 500;
 
 function waitUntilLoaded(page) {
   return page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
@@ -55,7 +60,7 @@ export async function captureMap({ open }) {
 
 export async function captureFirstLaunch({ open, seed }) {
   const city = await seed.addCity();
-  const { capture, press, waitForText } = await open({
+  const { capture, press, waitForText, setOnline } = await open({
     preferences: { homeCityId: city.id, hasSeenLocationIntro: false },
     location: { permission: 'undetermined', promptAnswer: 'denied' },
   });
@@ -65,6 +70,52 @@ export async function captureFirstLaunch({ open, seed }) {
   await press('Continue');
   await waitForText('Nothing on here yet');
   await capture('map-empty-location-denied');
+
+  await setOnline(false);
+  await press('Search');
+  await press('Marigny');
+  await waitForText('This will load');
+  await capture('map-area-offline');
+}
+
+export async function captureUnreachableServer({ open }) {
+  const { page, capture, waitForText } = await open();
+  await page.addInitScript(() => window.localStorage.removeItem('flambeau:cache:guest'));
+  await page.route(
+    ({ port }) => Number(port) === PORTS.firestore,
+    (route) => route.abort(),
+  );
+  await page.evaluate(() => window.preview.setOnline(false));
+  await page.reload();
+  await page.getByRole('progressbar').waitFor();
+  await capture('map-loading');
+  await waitForText('We couldn’t load this');
+  await capture('map-error');
+}
+
+export async function captureTruncatedArea({ open, seed, firestore, nowMs }) {
+  const city = await seed.addCity();
+  const batch = firestore.batch();
+  for (let index = 0; index < TRUNCATING_BUSINESS_COUNT; index += 1) {
+    const listing = {
+      name: `Market stall ${index + 1}`,
+      category: 'market',
+      address: '1100 N Peters St',
+      neighborhood: 'French Quarter',
+      cityId: city.id,
+      timezone: city.timezone,
+      // A grid inside one geohash cell.
+      lat: 29.9548 + Math.floor(index / 25) * 0.00025,
+      lng: -90.0657 + (index % 25) * 0.00015,
+    };
+    batch.create(firestore.collection('businesses').doc(), buildBusinessDocument(listing, nowMs));
+  }
+  await batch.commit();
+
+  const { capture, press, waitForText } = await open({ preferences: { homeCityId: city.id } });
+  await press('Markets');
+  await waitForText('Some places aren’t shown');
+  await capture('map-truncated');
 }
 
 export async function captureLongContent({ open, seed, nowMs }) {

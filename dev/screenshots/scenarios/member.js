@@ -123,10 +123,10 @@ export async function captureFollowing(scenario) {
 
   for (const business of [blockedBar, parlor]) {
     await app.navigate('Business', { businessId: business.id });
-    await app.press('Block this business');
+    await app.press('Block this place');
     if (business === parlor) await app.capture('following-block-confirmation');
     await app.press(/^Block$/);
-    await app.waitForText('Unblock this business');
+    await app.waitForText('Unblock this place');
     await app.press('Back');
   }
   await app.navigate('BlockedBusinesses');
@@ -134,7 +134,7 @@ export async function captureFollowing(scenario) {
   await app.press('Back');
 
   await app.navigate('Business', { businessId: heron.id });
-  await app.page.getByRole('button', { name: 'Block this business' }).scrollIntoViewIfNeeded();
+  await app.page.getByRole('button', { name: 'Block this place' }).scrollIntoViewIfNeeded();
   await app.capture('following-mute');
 }
 
@@ -173,6 +173,8 @@ export async function captureEmptyLists(scenario) {
   // The device reports a connection while Firestore still has none.
   await app.page.evaluate(() => window.preview.dependencies.network.setOnline(true));
   await app.capture('schedule-loading');
+  await app.press('Following', 'tab');
+  await app.capture('following-loading');
   await app.setOnline(true);
 
   await app.navigate('BlockedBusinesses');

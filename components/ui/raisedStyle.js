@@ -1,4 +1,4 @@
-/** The surface of a control or card that floats over the map. */
+/** The surface of a control or card that floats over other content. */
 export function getRaisedStyle(colors) {
   return {
     backgroundColor: colors.surfaceRaised,
