@@ -52,6 +52,15 @@ describe('claiming a listing', () => {
     expect(await screen.findByRole('radio', { name: /wrong person/, checked: true })).toBeOnTheScreen();
   });
 
+  test('a claimed listing leads its staff to the invitation form', async () => {
+    const { id } = await seed.addBusiness(city, { owner: await seed.addUser(city) });
+    await renderApp({ city, user, route: ['Claim', { businessId: id }] });
+
+    await press('Join with an invitation');
+
+    expect(await screen.findByLabelText('Invitation code')).toBeOnTheScreen();
+  });
+
   test('an empty form shows an error beside each field', async () => {
     await openClaimForm();
 

@@ -22,7 +22,7 @@ export default function ClaimCard({ business }) {
           icon="storefront"
           title="Manage your business"
           subtitle="Edit this page, post and Go Live"
-          onPress={() => navigation.navigate('Dashboard', params)}
+          onPress={() => navigation.navigate('Dashboard', params, { pop: true })}
         />
       </Card>
     );

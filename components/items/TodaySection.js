@@ -17,7 +17,7 @@ import SeriesPrompt from './SeriesPrompt';
 import TodayRow from './TodayRow';
 
 function getEmptyHint(business) {
-  if (business.hidden) return 'You can post again once you’re back on the map.';
+  if (business.hidden) return 'Posting is paused while you’re hidden.';
   return isMobileBusiness(business) ? 'Tap “I’m here” when you’ve set up.' : 'Post something to light up your pin.';
 }
 

@@ -21,9 +21,10 @@ export default function BroadcastFields({ form, recentMessages, fromMs, timezone
         control={form.control}
         name="message"
         label={isExtension ? 'New message (optional)' : 'Message'}
-        placeholder={isExtension ? 'Leave empty to keep the current one' : 'What’s happening right now?'}
+        placeholder={isExtension ? 'Leave empty to keep yours' : 'What’s happening right now?'}
         characterLimit={MAX_TEXT_LENGTH.liveMessage}
         multiline
+        inputStyle={isExtension && styles.optionalMessage}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
@@ -59,6 +60,7 @@ export default function BroadcastFields({ form, recentMessages, fromMs, timezone
 }
 
 const styles = StyleSheet.create({
+  optionalMessage: { minHeight: 68 },
   recents: { marginHorizontal: -20, marginVertical: -8, flexGrow: 0 },
   recentsContent: { paddingHorizontal: 20, paddingVertical: 4, gap: 8 },
   chip: { maxWidth: 220 },

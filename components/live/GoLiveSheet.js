@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { LIVE_ICON } from '../../constants/categories';
 import { MAX_CONTROL_FONT_SCALE } from '../../constants/layout';
 import { useNowMs } from '../../contexts/ClockContext';
@@ -10,12 +11,13 @@ import { broadcastFormSchema } from '../../functions/shared/schemas/live';
 import useEditorExit from '../../hooks/useEditorExit';
 import { useEndLive, useGoLive, useGoLiveStatus } from '../../hooks/useGoLive';
 import { isClosedToday } from '../../utils/closedDates';
-import { getErrorMessage } from '../../utils/errors';
+import useIsOnline from '../../hooks/useIsOnline';
 import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import ColumnRow from '../ui/ColumnRow';
 import EmptyState from '../ui/EmptyState';
-import InlineError from '../ui/InlineError';
 import Sheet from '../ui/Sheet';
-import SubmitButton from '../ui/SubmitButton';
+import WriteStatus from '../ui/WriteStatus';
 import AlertReachRow from './AlertReachRow';
 import BroadcastCountdown from './BroadcastCountdown';
 import BroadcastFields from './BroadcastFields';
@@ -51,6 +53,7 @@ function findRestriction(business, { remainingUseCount }, nowMs, openImHere) {
 export default function GoLiveSheet({ business, children }) {
   const navigation = useNavigation();
   const nowMs = useNowMs();
+  const isOnline = useIsOnline();
   const status = useGoLiveStatus(business);
   const goLive = useGoLive(business);
   const endLive = useEndLive(business);
@@ -87,17 +90,30 @@ export default function GoLiveSheet({ business, children }) {
             isExtension={isLive}
           />
           <AlertReachRow status={status} timezone={business.timezone} />
-          <SubmitButton
-            mutation={goLive}
-            variant="live"
-            icon={isLive ? 'add' : LIVE_ICON}
-            label={isLive ? 'Extend' : 'Go'}
-            onPress={form.handleSubmit((values) => goLive.mutate(values))}
-          />
         </>
       )}
-      <InlineError message={getErrorMessage(endLive.error)} />
-      {isLive && <EndBroadcastButton mutation={endLive} />}
+      {(isLive || !restriction) && (
+        <View style={styles.actions}>
+          <WriteStatus error={goLive.error ?? endLive.error} />
+          <ColumnRow>
+            {!restriction && (
+              <Button
+                variant="live"
+                icon={isLive ? 'add' : LIVE_ICON}
+                label={isLive ? 'Extend' : 'Go'}
+                isLoading={goLive.isPending}
+                isDisabled={!isOnline}
+                onPress={form.handleSubmit((values) => goLive.mutate(values))}
+              />
+            )}
+            {isLive && <EndBroadcastButton mutation={endLive} />}
+          </ColumnRow>
+        </View>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: 8 },
+});

@@ -14,10 +14,10 @@ export default function CoOwnersEditor({ business }) {
   const ownersQuery = useOwners(business);
   const inviteMutation = useCreateInvitation(business.id);
 
-  const footer = (
+  const footer = ownersQuery.data && (
     <SubmitButton
       mutation={inviteMutation}
-      variant={ownersQuery.data?.invitations.length > 0 ? 'secondary' : 'primary'}
+      variant={ownersQuery.data.invitations.length > 0 ? 'secondary' : 'primary'}
       icon="person-add"
       label="Invite a co-owner"
       onPress={() => inviteMutation.mutate()}

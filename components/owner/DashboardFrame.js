@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,10 +12,9 @@ import HeroHeader from '../ui/HeroHeader';
  * Presents the dashboard, a stack route, as part of the Profile tab. Unlike Screen, it scrolls its
  * header too: a fixed header with a card would fill most of a small phone.
  */
-export default function DashboardFrame({ children, ...headerProps }) {
+export default function DashboardFrame({ businessId, children, ...headerProps }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { params } = useRoute();
   const tabBarInset = useTabBarInset();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -34,7 +33,7 @@ export default function DashboardFrame({ children, ...headerProps }) {
       {isScrolled && <View style={[styles.statusBar, { height: insets.top, backgroundColor: colors.brand }]} />}
       <MainTabBar
         selectedName="Profile"
-        businessId={params?.businessId}
+        businessId={businessId}
         onSelect={(name) => navigation.popTo('Tabs', { screen: name })}
       />
     </View>

@@ -9,9 +9,7 @@ export default function ColumnRow({ style, children }) {
   const columnStyle = [styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }];
   return (
     <View style={[styles.row, style]}>
-      {Children.map(children, (child) => (
-        <View style={columnStyle}>{child}</View>
-      ))}
+      {Children.map(children, (child) => child && <View style={columnStyle}>{child}</View>)}
     </View>
   );
 }

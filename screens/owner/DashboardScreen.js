@@ -47,6 +47,7 @@ export default function DashboardScreen({ navigation, route }) {
       {(business) => (
         <DashboardFrame
           key={business.id}
+          businessId={business.id}
           title={business.name}
           overline={hasSeveralBusinesses ? `1 of your ${businesses.length} businesses` : 'Your business'}
           titleAction={hasSeveralBusinesses ? switchAction : undefined}

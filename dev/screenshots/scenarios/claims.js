@@ -94,8 +94,6 @@ export async function captureNewListing({ open, seed, firestore }) {
   await app.capture('location-no-results');
   await app.press('Clear search');
   await app.press('Use this location');
-  await app.page
-    .getByText('This may already be listed')
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await app.scrollTo('This may already be listed');
   await app.capture('claims-similar-listing');
 }

@@ -14,6 +14,7 @@ export async function captureGoLive({ open, seed, firestore, nowMs }) {
   const app = await open({ user: owner, preferences: { homeCityId: city.id } });
 
   await app.press('Go Live');
+  await app.press('Band starts in 10');
   await app.fill('Message', MESSAGE);
   await app.capture('live-sheet');
   await app.setOnline(false);
