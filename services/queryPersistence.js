@@ -79,14 +79,8 @@ function isAccountQuery({ queryKey, state }, userId) {
 
 /** Restores the cache of `userId` (null for a guest) into `queryClient`, then saves every change. */
 export function startCachePersistence(queryClient, userId) {
-  let isCleared = false;
   const persister = createAsyncStoragePersister({
-    storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      // The persister throttles its writes, so the last one can come after `clear`.
-      setItem: (key, value) => (isCleared ? undefined : AsyncStorage.setItem(key, value)),
-      removeItem: (key) => AsyncStorage.removeItem(key),
-    },
+    storage: AsyncStorage,
     key: getCacheKey(userId),
     serialize: serializeCache,
   });
@@ -115,7 +109,6 @@ export function startCachePersistence(queryClient, userId) {
       unsubscribe?.();
     },
     clear() {
-      isCleared = true;
       queryClient.removeQueries({ predicate: (query) => isAccountQuery(query, userId) });
       return persister.removeClient();
     },
