@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { FieldValue, Query } from 'firebase-admin/firestore';
+import { getServiceDate } from '../../functions/shared/cityTime';
 import { DAY_MS } from '../../functions/shared/durations';
 import { rebuildUpcomingItems } from '../../functions/src/items/upcomingItems';
 import { setUpServer } from '../support/server';
@@ -147,4 +148,13 @@ test('malformed input is refused', async () => {
     ),
     { seed: 20270115 },
   );
+});
+
+test('a truck’s stops leave out those on a closed date', async () => {
+  const closedStartMs = Date.now() + DAY_MS;
+  await updateBusiness({ category: 'food_truck', closedDates: [getServiceDate(closedStartMs, city.timezone)] });
+  await seed.addPopup(business, { startMs: closedStartMs });
+  const popup = await seed.addPopup(business, { startMs: closedStartMs + 2 * DAY_MS });
+
+  expect((await search('crawfish'))[0].business.upcomingItems.popups).toMatchObject([{ id: popup.id }]);
 });
