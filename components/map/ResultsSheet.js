@@ -1,5 +1,4 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View, useWindowDimensions } from 'react-native';
@@ -24,7 +23,6 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 export default function ResultsSheet({ content, layout: { snapPoints, index, onChange }, accessory, emptyState }) {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const isFocused = useIsFocused();
   const tabBarInset = useTabBarInset();
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const sheetRef = useRef(null);
@@ -55,8 +53,7 @@ export default function ResultsSheet({ content, layout: { snapPoints, index, onC
         enableDynamicSizing={false}
         index={index}
         snapPoints={snapPoints}
-        // A hidden screen can be laid out with no height, which the sheet reports as a move to its lowest index.
-        onChange={isFocused ? onChange : undefined}
+        onChange={onChange}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
       >

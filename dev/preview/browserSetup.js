@@ -7,6 +7,20 @@ const ROBOTO_FILES = {
   800: require('@fontsource/roboto/files/roboto-latin-800-normal.woff2'),
 };
 
+// A covered screen keeps its layout on a phone. The browser gives it no size, which collapses the map's sheet.
+class VisibleResizeObserver extends ResizeObserver {
+  constructor(callback) {
+    // MapLibre skips an element's first entry, so that one is delivered even while hidden.
+    const reportedElements = new WeakSet();
+    const shouldReport = ({ target }) => target.getClientRects().length > 0 || !reportedElements.has(target);
+    super((entries, observer) => {
+      const reportedEntries = entries.filter(shouldReport);
+      reportedEntries.forEach(({ target }) => reportedElements.add(target));
+      if (reportedEntries.length > 0) callback(reportedEntries, observer);
+    });
+  }
+}
+
 /** Gives the browser Android's system font and a phone's lack of focus rings and scroll bars. */
 export function setUpBrowser() {
   for (const [weight, url] of Object.entries(ROBOTO_FILES)) {
@@ -15,6 +29,8 @@ export function setUpBrowser() {
   const style = document.createElement('style');
   style.textContent = '* { outline: none !important; scrollbar-width: none; }';
   document.head.append(style);
+
+  window.ResizeObserver = VisibleResizeObserver;
 
   Linking.openSettings = async () => console.info('A phone would open its settings here.');
 

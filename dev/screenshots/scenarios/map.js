@@ -1,11 +1,8 @@
-import { buildBusinessDocument } from '../../../functions/shared/businesses.js';
 import { HOUR_MS } from '../../../functions/shared/durations.js';
 import { PORTS } from '../../settings.js';
 
 const MAX_DRAG_COUNT = 30;
-
-// MAX_RESULT_COUNT of services/mapService.js, which Node cannot import.
-const TRUNCATING_BUSINESS_COUNT = 500;
+const GUEST_CACHE_KEY = 'flambeau:cache:guest';
 
 function waitUntilLoaded(page) {
   return page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
@@ -78,44 +75,41 @@ export async function captureFirstLaunch({ open, seed }) {
   await capture('map-area-offline');
 }
 
-export async function captureUnreachableServer({ open }) {
-  const { page, capture, waitForText } = await open();
-  await page.addInitScript(() => window.localStorage.removeItem('flambeau:cache:guest'));
+/** Starts the app again with no route to Firestore. `prepareStorage(cacheKey)` first runs in the page. */
+async function restartWithoutServer({ page, setOnline }, prepareStorage) {
+  await setOnline(false);
   await page.route(
     ({ port }) => Number(port) === PORTS.firestore,
     (route) => route.abort(),
   );
-  await page.evaluate(() => window.preview.setOnline(false));
+  await page.addInitScript(prepareStorage, GUEST_CACHE_KEY);
   await page.reload();
-  await page.getByRole('progressbar').waitFor();
-  await capture('map-loading');
-  await waitForText('We couldn’t load this');
-  await capture('map-error');
 }
 
-export async function captureTruncatedArea({ open, seed, firestore, nowMs }) {
-  const city = await seed.addCity();
-  const batch = firestore.batch();
-  for (let index = 0; index < TRUNCATING_BUSINESS_COUNT; index += 1) {
-    const listing = {
-      name: `Market stall ${index + 1}`,
-      category: 'market',
-      address: '1100 N Peters St',
-      neighborhood: 'French Quarter',
-      cityId: city.id,
-      timezone: city.timezone,
-      // A grid inside one geohash cell.
-      lat: 29.9548 + Math.floor(index / 25) * 0.00025,
-      lng: -90.0657 + (index % 25) * 0.00015,
-    };
-    batch.create(firestore.collection('businesses').doc(), buildBusinessDocument(listing, nowMs));
-  }
-  await batch.commit();
+export async function captureUnreachableServer({ open }) {
+  const app = await open();
+  await restartWithoutServer(app, (cacheKey) => window.localStorage.removeItem(cacheKey));
+  await app.page.getByRole('progressbar').waitFor();
+  await app.capture('map-loading');
+  await app.waitForText('We couldn’t load this');
+  await app.capture('map-error');
+}
 
-  const { capture, press, waitForText } = await open({ preferences: { homeCityId: city.id } });
-  await press('Markets');
-  await waitForText('Some places aren’t shown');
-  await capture('map-truncated');
+// Edits the saved area, since writing enough businesses to reach the query limit stalls the emulator.
+export async function captureTruncatedArea({ open }) {
+  const app = await open();
+  await app.page.waitForFunction(
+    (cacheKey) => window.localStorage[cacheKey]?.includes('mapBusinesses'),
+    GUEST_CACHE_KEY,
+  );
+  await restartWithoutServer(app, (cacheKey) => {
+    window.localStorage[cacheKey] = window.localStorage[cacheKey].replaceAll(
+      '"isTruncated":false',
+      '"isTruncated":true',
+    );
+  });
+  await app.waitForText('Some places aren’t shown');
+  await app.capture('map-truncated');
 }
 
 export async function captureLongContent({ open, seed, nowMs }) {
