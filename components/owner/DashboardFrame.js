@@ -7,6 +7,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import useTabBarInset from '../../hooks/useTabBarInset';
 import MainTabBar from '../MainTabBar';
 import HeroHeader from '../ui/HeroHeader';
+import TabBarBackdrop from '../ui/TabBarBackdrop';
 
 /**
  * Presents the dashboard, a stack route, as part of the Profile tab. Unlike Screen, it scrolls its
@@ -31,6 +32,7 @@ export default function DashboardFrame({ businessId, children, ...headerProps })
         <View style={[styles.content, { paddingBottom: tabBarInset + 32 }]}>{children}</View>
       </ScrollView>
       {isScrolled && <View style={[styles.statusBar, { height: insets.top, backgroundColor: colors.brand }]} />}
+      <TabBarBackdrop color={colors.background} />
       <MainTabBar
         selectedName="Profile"
         businessId={businessId}
