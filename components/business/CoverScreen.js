@@ -12,6 +12,7 @@ import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../co
 import { useTheme } from '../../contexts/ThemeContext';
 import AppText from '../ui/AppText';
 import FocusedStatusBar from '../ui/FocusedStatusBar';
+import FooterBar from '../ui/FooterBar';
 import Gradient from '../ui/Gradient';
 import IconButton from '../ui/IconButton';
 import CoverHero from './CoverHero';
@@ -70,16 +71,7 @@ export default function CoverScreen({ heroDetails, onShare, footer, children, ..
         </CoverHero>
         <View style={[styles.content, { paddingBottom: 24 + (footer ? 0 : insets.bottom) }]}>{children}</View>
       </Animated.ScrollView>
-      {footer && (
-        <View
-          style={[
-            styles.footer,
-            { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom + 12 },
-          ]}
-        >
-          {footer}
-        </View>
-      )}
+      {footer && <FooterBar>{footer}</FooterBar>}
     </View>
   );
 }
@@ -102,5 +94,4 @@ const styles = StyleSheet.create({
   barTitle: { flex: 1, paddingHorizontal: 72, alignItems: 'center', justifyContent: 'center' },
   overscroll: { position: 'absolute', top: -1000, left: 0, right: 0, height: 1000 },
   content: { padding: SCREEN_PADDING, gap: 20 },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12, borderTopWidth: 1 },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import useTabBarInset from '../../hooks/useTabBarInset';
+import FooterBar from './FooterBar';
 import HeroHeader from './HeroHeader';
 import TabBarBackdrop from './TabBarBackdrop';
 
@@ -43,15 +44,7 @@ export default function Screen({ footer, scrollRef, children, ...headerProps }) 
       {isTab && <TabBarBackdrop color={colors.background} />}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[
-              styles.footer,
-              { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: bottomInset + 12 },
-            ]}
-          >
-            {footer}
-          </View>
+          <FooterBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</FooterBar>
         </KeyboardStickyView>
       )}
     </View>
@@ -61,5 +54,4 @@ export default function Screen({ footer, scrollRef, children, ...headerProps }) 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: 20 },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12, borderTopWidth: 1, gap: 8 },
 });
