@@ -7,8 +7,15 @@ export const DEVICES = {
 };
 
 const LOAD_TIMEOUT_MS = 300000;
-const DISCONNECT_DELAY_MS = 300;
+const DISCONNECT_DELAY_MS = 700;
 const ACTION_TIMEOUT_MS = 45000;
+
+// The emulator keeps serving a closed page's listeners, and slows down with each. In the background
+// the app removes them.
+function sendToBackground() {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+  document.dispatchEvent(new Event('visibilitychange'));
+}
 
 /**
  * Opens the preview in a new browser context. `user` is signed in first, `preferences` seeds the
@@ -50,8 +57,7 @@ export async function openPreview(browser, { device = DEVICES.regular, user, pre
     page,
     pageErrors,
     async close() {
-      // The emulator keeps serving the listeners of a closed page, until it runs out of memory.
-      await page.evaluate(() => window.preview?.setOnline(false));
+      await page.evaluate(sendToBackground);
       await page.waitForTimeout(DISCONNECT_DELAY_MS);
       await context.close();
     },

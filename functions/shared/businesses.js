@@ -61,6 +61,7 @@ export function buildBusinessDocument(fields, nowMs) {
     offsiteGeohashes: [],
     itemCounts: { specials: 0, events: 0, popups: 0 },
     itemsReadAt: null,
+    itemsStaleAt: null,
     createdAt: new Date(nowMs),
     updatedAt: new Date(nowMs),
     ...fields,
