@@ -12,7 +12,8 @@ class VisibleResizeObserver extends ResizeObserver {
   constructor(callback) {
     // MapLibre skips an element's first entry, so that one is delivered even while hidden.
     const reportedElements = new WeakSet();
-    const shouldReport = ({ target }) => target.getClientRects().length > 0 || !reportedElements.has(target);
+    const isFirstMapEntry = (target) => target.classList.contains('maplibregl-map') && !reportedElements.has(target);
+    const shouldReport = ({ target }) => target.getClientRects().length > 0 || isFirstMapEntry(target);
     super((entries, observer) => {
       const reportedEntries = entries.filter(shouldReport);
       reportedEntries.forEach(({ target }) => reportedElements.add(target));

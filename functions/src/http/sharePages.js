@@ -15,7 +15,7 @@ const MAX_ROW_COUNT = 5;
 export const UNAVAILABLE_PAGE = {
   title: 'No longer available',
   bodyHtml: html`<h1>No longer available</h1>
-    <p class="muted">This listing was removed, or the link is incomplete.</p>
+    <p class="muted">This place or event was removed, or the link is incomplete.</p>
     <a class="button" href="${APP_BASE_URL}/">See what’s on in Flambeau</a>`,
 };
 
