@@ -3,6 +3,7 @@ import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import App from '../../App';
 import { navigationRef } from '../../navigation/navigationRef';
+import { updatePreferences } from '../../stores/preferencesStore';
 import { createDevDependencies } from '../devDependencies';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { setUpBrowser } from './browserSetup';
@@ -21,6 +22,7 @@ window.preview = {
   dependencies,
   navigationRef,
   signIn: (customToken) => signInWithCustomToken(dependencies.firebase.auth, customToken),
+  setTheme: (themePreference) => updatePreferences({ themePreference }),
   setOnline(isOnline) {
     dependencies.network.setOnline(isOnline);
     return (isOnline ? enableNetwork : disableNetwork)(dependencies.firebase.firestore);

@@ -30,8 +30,8 @@ export async function runScenario(browser, scenario, { deviceName, nowMs }) {
   async function captureScreen(page, name) {
     for (const colorScheme of THEMES_BY_DEVICE[deviceName]) {
       await page.emulateMedia({ colorScheme });
-      // A page receives a media change only with its next frame, which is late on a busy machine.
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+      // The app can miss the browser's media change while it renders, so it gets the theme directly.
+      await page.evaluate((theme) => window.preview?.setTheme(theme), colorScheme);
       await page.evaluate(() => document.fonts.ready.then(() => {}));
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.evaluate(resetClippedScroll);
