@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
-import { disableNetwork, enableNetwork, setLogLevel, terminate } from 'firebase/firestore';
+import { setLogLevel, terminate } from 'firebase/firestore';
 import App from '../../App';
 import { authPersistence } from '../../api/authPersistence';
 import { createEmulatorClient, createOutboxReader } from '../../dev/emulators/client';
@@ -13,10 +13,8 @@ import { getWebBaseUrl } from '../../dev/settings';
 import { navigationRef } from '../../navigation/navigationRef';
 import { connectBackend } from './backend';
 import { resetStores } from './resettableZustand';
+import { createTestConnection } from './testConnection';
 import { testMaps } from './TestMap';
-
-const onlineFetch = globalThis.fetch;
-const offlineFetch = () => Promise.reject(new TypeError('Network request failed'));
 
 let runningApp = null;
 
@@ -24,10 +22,10 @@ setLogLevel('silent');
 
 async function stopApp() {
   if (!runningApp) return;
-  const { unmount, firebase } = runningApp;
+  const { unmount, firebase, connection } = runningApp;
   runningApp = null;
   unmount();
-  globalThis.fetch = onlineFetch;
+  connection.close();
   await terminate(firebase.firestore);
   await deleteApp(firebase.app);
 }
@@ -57,15 +55,11 @@ async function startApp(options) {
     ...overrides,
   };
 
-  /** Cuts or restores the connection without telling the app, as a weak signal does. */
-  async function setConnected(isConnected) {
-    globalThis.fetch = isConnected ? onlineFetch : offlineFetch;
-    await (isConnected ? enableNetwork : disableNetwork)(firebase.firestore);
-  }
-
+  const connection = createTestConnection(firebase.firestore);
+  const { setConnected } = connection;
   if (!isOnline) await setConnected(false);
   if (user) await signInWithCustomToken(firebase.auth, await auth.createCustomToken(user.id));
-  runningApp = { firebase, unmount: render(<App dependencies={dependencies} />).unmount };
+  runningApp = { firebase, connection, unmount: render(<App dependencies={dependencies} />).unmount };
   await screen.findAllByRole('tab', { includeHiddenElements: true });
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 
