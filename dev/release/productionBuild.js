@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
 import { ROOT_DIRECTORY } from '../commands/processes.js';
@@ -9,12 +10,16 @@ export const PLATFORMS = ['ios', 'android'];
 // The Hermes compiler has no build for Linux on Arm.
 const HAS_BYTECODE_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
 
+// Metro caches inlined settings under TMPDIR. A separate one keeps the example values out of a real export.
+const TEMPORARY_DIRECTORY = path.join(tmpdir(), 'flambeau-release-check');
+
 export function readExampleSettings(directory = '.') {
   return parseEnv(readFileSync(path.join(ROOT_DIRECTORY, directory, '.env.example'), 'utf8'));
 }
 
 /** Runs the Expo CLI on the production entry with the values of .env.example, and returns its output. */
 export function runExpo(cliArguments, env) {
+  mkdirSync(TEMPORARY_DIRECTORY, { recursive: true });
   return execFileSync(process.execPath, ['node_modules/expo/bin/cli', ...cliArguments], {
     cwd: ROOT_DIRECTORY,
     encoding: 'utf8',
@@ -25,6 +30,7 @@ export function runExpo(cliArguments, env) {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_DOTENV: '1',
+      TMPDIR: TEMPORARY_DIRECTORY,
       ...readExampleSettings(),
       ...env,
     },
