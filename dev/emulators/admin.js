@@ -2,7 +2,10 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../settings.js';
+import { retryUnknownCommitErrors } from './commitRetry.js';
 import { retryAbortedTransactions } from './transactionRetry.js';
+
+retryUnknownCommitErrors();
 
 /** Returns the admin SDK's `{ app, auth, firestore }` for `projectId` on the local emulators. */
 export function connectAdmin(projectId = PROJECT_ID) {

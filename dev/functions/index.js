@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { readAddressFile } from '../../functions/src/adapters/addressFiles.js';
 import { createSmtpMailer } from '../../functions/src/adapters/smtpMailer.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
+import { retryUnknownCommitErrors } from '../emulators/commitRetry.js';
 import { retryAbortedTransactions } from '../emulators/transactionRetry.js';
 import { createFakePushSender } from '../fakePush.js';
 import { LOOPBACK_HOST, PORTS, getServerConfig } from '../settings.js';
@@ -14,6 +15,7 @@ import { createDevOutboxFunctions } from './devOutbox.js';
 const ADDRESS_DIRECTORY = fileURLToPath(new URL('../.cache/addresses', import.meta.url));
 
 initializeApp();
+retryUnknownCommitErrors();
 
 const dependencies = {
   firestore: retryAbortedTransactions(getFirestore()),
