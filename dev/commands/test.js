@@ -5,6 +5,7 @@ import { startBackend } from './backend.js';
 import { startExpoServer } from './expoServers.js';
 import { requireFreePort } from './prerequisites.js';
 import { runCommand, startProcess } from './processes.js';
+import { warmCallables } from './warmFunctions.js';
 
 async function runNode(nodeArguments) {
   const [exitCode] = await once(
@@ -25,6 +26,7 @@ await runCommand(async () => {
 
   console.log('Starting the Firebase emulators…');
   await startBackend();
+  await warmCallables();
   const jestExitCode = await runNode(['node_modules/jest/bin/jest.js', ...jestArguments]);
   if (jestExitCode !== 0 || !shouldTestBrowser) return jestExitCode;
 
