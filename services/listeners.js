@@ -14,6 +14,8 @@ function startListener(reference, { onData, onError }) {
   let timer = null;
   let failureCount = 0;
   let hasServerData = false;
+  let confirmedSnapshot = null;
+  let hasPendingWrites = false;
 
   function clearTimer() {
     clearTimeout(timer);
@@ -36,13 +38,19 @@ function startListener(reference, { onData, onError }) {
       failureCount = 0;
     }
     // Offline, Firestore first answers from its empty memory cache, which must not replace saved data.
-    if (hasServerData) onData(snapshot);
+    if (!hasServerData) return;
+    hasPendingWrites = snapshot.metadata.hasPendingWrites;
+    if (!hasPendingWrites) confirmedSnapshot = snapshot;
+    onData(snapshot);
   }
 
   function handleError(error) {
     clearTimer();
     timer = setTimeout(subscribe, Math.min(SECOND_MS * 2 ** failureCount, MINUTE_MS));
     failureCount += 1;
+    // A failed listener never reports the rollback of a refused write.
+    if (hasPendingWrites && confirmedSnapshot) onData(confirmedSnapshot);
+    hasPendingWrites = false;
     onError(error);
   }
 

@@ -9,8 +9,8 @@ const observer = { onData: jest.fn(), onError: jest.fn() };
 beforeEach(() => jest.useFakeTimers().clearAllMocks());
 afterEach(() => jest.clearAllTimers());
 
-function emitSnapshot({ fromCache }) {
-  onSnapshot.mock.lastCall[2]({ metadata: { fromCache }, docs: [] });
+function emitSnapshot({ fromCache, hasPendingWrites = false, docs = [] }) {
+  onSnapshot.mock.lastCall[2]({ metadata: { fromCache, hasPendingWrites }, docs });
 }
 
 function emitError(code) {
@@ -44,6 +44,14 @@ test('a failed listener restarts and delivers data again', () => {
   emitSnapshot({ fromCache: false });
   expect(onSnapshot).toHaveBeenCalledTimes(2);
   expect(observer.onData).toHaveBeenCalledWith([]);
+});
+
+test('a listener that fails during a pending write returns to the confirmed data', () => {
+  subscribeToQuery({}, observer);
+  emitSnapshot({ fromCache: false });
+  emitSnapshot({ fromCache: false, hasPendingWrites: true, docs: [{ id: 'pending', data: () => ({}) }] });
+  emitError('permission-denied');
+  expect(observer.onData).toHaveBeenLastCalledWith([]);
 });
 
 test('a listener that was unsubscribed does not restart', () => {
