@@ -1,24 +1,25 @@
-import { spawnSync } from 'node:child_process';
-import { connectBackend } from '../support/backend';
+import { setUpCommand } from '../support/commands';
 
-const PROJECT_ID = 'demo-delete-account';
-const COMMAND = ['scripts/deleteAccount.js', '--project', PROJECT_ID];
-const { seed, readDocument } = connectBackend(PROJECT_ID);
+const { seed, readDocument, runCommand } = setUpCommand('scripts/deleteAccount.js');
 
-test.each([
-  { flags: [], expectedOutput: /^Would delete/, isProfileKept: true },
-  { flags: ['--confirm'], expectedOutput: /^Deleted/, isProfileKept: false },
-])('with the flags $flags, isProfileKept is $isProfileKept', async ({ flags, expectedOutput, isProfileKept }) => {
+test('without --confirm, the account is named and kept', async () => {
   const user = await seed.addUser(await seed.addCity());
 
-  const { stdout } = spawnSync(process.execPath, [...COMMAND, user.email, ...flags], { encoding: 'utf8' });
+  expect(runCommand(user.email).stdout).toMatch(`Would delete ${user.email}`);
+  expect(await readDocument(`users/${user.id}`)).not.toBeNull();
+});
 
-  expect(stdout).toMatch(expectedOutput);
-  expect((await readDocument(`users/${user.id}`)) !== null).toBe(isProfileKept);
+test('--confirm deletes the account', async () => {
+  const user = await seed.addUser(await seed.addCity());
+
+  expect(runCommand(user.email, '--confirm').stdout).toMatch(/^Deleted/);
+  expect(await readDocument(`users/${user.id}`)).toBeNull();
 });
 
 test('an unknown address deletes nothing and names the address', () => {
-  const result = spawnSync(process.execPath, [...COMMAND, 'nobody@example.com', '--confirm'], { encoding: 'utf8' });
-
-  expect(result).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining('nobody@example.com') });
+  expect(runCommand('nobody@example.com', '--confirm')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining('nobody@example.com'),
+  });
 });

@@ -1,14 +1,6 @@
-import { spawnSync } from 'node:child_process';
-import { connectBackend } from '../support/backend';
+import { setUpCommand } from '../support/commands';
 
-const PROJECT_ID = 'demo-grant-moderator';
-const { seed, readDocument } = connectBackend(PROJECT_ID);
-
-function runCommand(...commandArguments) {
-  return spawnSync(process.execPath, ['scripts/grantModerator.js', '--project', PROJECT_ID, ...commandArguments], {
-    encoding: 'utf8',
-  });
-}
+const { seed, readDocument, runCommand } = setUpCommand('scripts/grantModerator.js');
 
 test('grants the role by e-mail address, in any case', async () => {
   const user = await seed.addUser(await seed.addCity());

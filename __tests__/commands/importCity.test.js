@@ -1,12 +1,9 @@
-import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readAddressFile } from '../../functions/src/adapters/addressFiles';
-import { connectBackend } from '../support/backend';
 import { CITY_SETTINGS, setUpCityDirectories } from '../support/cityDirectory';
+import { setUpCommand } from '../support/commands';
 
-const PROJECT_ID = `demo-test-${randomUUID().slice(0, 8)}`;
-
-const { findDocuments, readDocument } = connectBackend(PROJECT_ID);
+const { findDocuments, readDocument, runCommand } = setUpCommand('scripts/importCity.js');
 const createCityDirectory = setUpCityDirectories();
 
 async function runImport(...flags) {
@@ -16,9 +13,7 @@ async function runImport(...flags) {
     'venues.csv': 'name,category,lat,lng\nSpindrift,bar,30.02,-90.03\nNowhere,bar,,-90.03',
     'addresses.csv': 'number,street,lat,lng\n12,Dock St,30.02,-90.03',
   });
-  const commandArguments = [directory, '--project', PROJECT_ID, '--address-directory', directory, ...flags];
-  const result = spawnSync(process.execPath, ['scripts/importCity.js', ...commandArguments], { encoding: 'utf8' });
-  return { ...result, cityId, directory };
+  return { ...runCommand(directory, '--address-directory', directory, ...flags), cityId, directory };
 }
 
 describe('an import', () => {

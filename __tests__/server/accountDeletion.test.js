@@ -74,7 +74,7 @@ async function submitReport() {
 }
 
 /** Leaves a record of `member` through every feature that stores one. */
-async function useEveryFeature() {
+async function addRecordsOfEveryFeature() {
   const { challengeId, options } = await callAsMember('startPasskeyRegistration');
   const credential = createAuthenticator().createJSON(`https://${PASSKEY_RP_ID}`, options);
   await callAsMember('finishPasskeyRegistration', { challengeId, credential, platform: 'ios' });
@@ -129,7 +129,7 @@ async function attemptDeletion(commitCount) {
 }
 
 test('no document names the user afterwards', async () => {
-  await useEveryFeature();
+  await addRecordsOfEveryFeature();
   expect(await listCollectionsNamingMember()).toEqual([
     'alertPages',
     'blocks',
@@ -155,7 +155,7 @@ test('no document names the user afterwards', async () => {
 });
 
 test('a deletion that is interrupted at each step completes on retry', async () => {
-  await useEveryFeature();
+  await addRecordsOfEveryFeature();
 
   // Each attempt deletes the user's document and commits one more batch.
   let interruptionCount = 0;

@@ -12,6 +12,9 @@ const { auth, callFunction, dependencies, findDocuments, readDocument, seed, sen
 const LOCKED = { code: 'resource-exhausted', message: expect.stringContaining('Too many wrong codes') };
 const WRONG_CODE = { code: 'permission-denied' };
 
+// A count restarts with each fixed window, so a test of a limit begins at the start of one.
+const RATE_LIMIT_WINDOW_START_MS = Date.parse('2027-01-15T00:00Z');
+
 let email;
 
 beforeEach(() => {
@@ -67,20 +70,20 @@ describe('requesting a code', () => {
   });
 
   test('is limited per address, from any IP address', async () => {
-    dependencies.clock.setNowMs(Date.parse('2027-01-15T00:00Z'));
+    dependencies.clock.setNowMs(RATE_LIMIT_WINDOW_START_MS);
     for (let index = 0; index < EMAIL_RATE_LIMIT.maxCount; index += 1) await requestCode();
 
     await expect(requestCode()).rejects.toMatchObject({ code: 'resource-exhausted' });
     expect(sentMail).toHaveLength(EMAIL_RATE_LIMIT.maxCount);
   });
 
-  test('is limited per IP address, after a whole room has asked', async () => {
-    dependencies.clock.setNowMs(Date.parse('2027-01-15T00:00Z'));
-    const requestFromBar = () =>
+  test('is limited per IP address, across e-mail addresses', async () => {
+    dependencies.clock.setNowMs(RATE_LIMIT_WINDOW_START_MS);
+    const requestFromOneIpAddress = () =>
       callFunction('requestSignInCode', { email: `${randomUUID()}@example.com` }, { clientAddress: '203.0.113.7' });
-    await pMap(Array(IP_RATE_LIMIT.maxCount).fill(), requestFromBar, { concurrency: 4 });
+    await pMap(Array(IP_RATE_LIMIT.maxCount).fill(), requestFromOneIpAddress, { concurrency: 4 });
 
-    await expect(requestFromBar()).rejects.toMatchObject({ code: 'resource-exhausted' });
+    await expect(requestFromOneIpAddress()).rejects.toMatchObject({ code: 'resource-exhausted' });
   });
 
   test.each(['', 'ana', 'ana@example', 'a@example.com, b@example.com', 'a@example.com\nBcc: b@example.com', 7])(

@@ -1,16 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { createHttpPushGateway } from '../../functions/src/adapters/httpPushGateway';
-
-let server;
-
-afterEach(() => server?.close().closeAllConnections());
+import { startHttpServer } from '../support/httpServer';
 
 async function startGateway(handleRequest, options) {
-  server = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const url = `http://127.0.0.1:${server.address().port}/send`;
+  const url = `${await startHttpServer(handleRequest)}/send`;
   return createHttpPushGateway(() => ({ url, secret: 'gateway-secret' }), options);
 }
 

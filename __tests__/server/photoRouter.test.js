@@ -1,27 +1,21 @@
-import { once } from 'node:events';
 import express from 'express';
 import sharp from 'sharp';
 import { createPhotoRouter } from '../../functions/src/photos/photoRouter';
 import { setPhotoHidden } from '../../functions/src/photos/photoStorage';
+import { startHttpServer } from '../support/httpServer';
 import { createImage } from '../support/images';
 import { seedOwnedBusiness } from '../support/ownedBusiness';
 import { setUpServer } from '../support/server';
 
 const server = setUpServer();
-let httpServer;
+let baseUrl;
 
 beforeAll(async () => {
-  httpServer = express().use(createPhotoRouter(server.dependencies)).listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-});
-
-afterAll(() => {
-  httpServer.close();
-  httpServer.closeAllConnections();
+  baseUrl = await startHttpServer(express().use(createPhotoRouter(server.dependencies)));
 });
 
 function fetchPath(path, options) {
-  return fetch(`http://127.0.0.1:${httpServer.address().port}${path}`, options);
+  return fetch(`${baseUrl}${path}`, options);
 }
 
 test.each([

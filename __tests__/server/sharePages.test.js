@@ -1,7 +1,7 @@
-import { once } from 'node:events';
 import express from 'express';
 import { getWebBaseUrl } from '../../dev/settings';
 import { DAY_MS } from '../../functions/shared/durations';
+import { startHttpServer } from '../support/httpServer';
 import { setUpServer } from '../support/server';
 
 const { seed, functions } = setUpServer();
@@ -9,16 +9,11 @@ const { seed, functions } = setUpServer();
 const MARKUP = '"><script>alert(1)</script>';
 const ESCAPED_MARKUP = '&quot;&gt;&lt;script&gt;alert(1)&lt;/script&gt;';
 
-let server;
+let baseUrl;
 let city;
 
 beforeAll(async () => {
-  server = express().use(functions.serveHttp).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-});
-
-afterAll(() => {
-  server.close();
+  baseUrl = await startHttpServer(express().use(functions.serveHttp));
 });
 
 beforeEach(async () => {
@@ -26,7 +21,7 @@ beforeEach(async () => {
 });
 
 async function fetchPage(path) {
-  const response = await fetch(`http://127.0.0.1:${server.address().port}${path}`);
+  const response = await fetch(`${baseUrl}${path}`);
   return { status: response.status, body: await response.text() };
 }
 

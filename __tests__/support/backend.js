@@ -1,7 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase-admin/app';
 import { connectAdmin } from '../../dev/emulators/admin';
 import { createSeeder } from '../../dev/fixtures/seeder';
 import { toModel } from '../../functions/shared/documents';
+
+/** Returns the ID of a new, empty emulator project, in which no trigger fires. */
+export function createProjectId() {
+  return `demo-test-${randomUUID().slice(0, 8)}`;
+}
 
 /** Connects a test file to `projectId` with the admin SDK, and registers its cleanup. */
 export function connectBackend(projectId) {

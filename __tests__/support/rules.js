@@ -1,16 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { assertFails, assertSucceeds, initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { readFile } from 'node:fs/promises';
 import { setLogLevel } from 'firebase/firestore';
 import { LOOPBACK_HOST, PORTS } from '../../dev/settings';
-import { connectBackend } from './backend';
+import { connectBackend, createProjectId } from './backend';
 
 /**
  * Loads firestore.rules into a project that only this test file uses. Before each test, `world`
  * gets a city, a business, its owner, another business's owner, a member and a moderator.
  */
 export function setUpRules() {
-  const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
+  const projectId = createProjectId();
   const { seed, firestore } = connectBackend(projectId);
   const world = {};
   const clients = new Map();

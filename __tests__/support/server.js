@@ -3,14 +3,14 @@ import { createFakePushSender } from '../../dev/fakePush';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { getServerConfig } from '../../dev/settings';
 import { createFunctions } from '../../functions/src/createFunctions';
-import { connectBackend } from './backend';
+import { connectBackend, createProjectId } from './backend';
 
 /**
  * Runs the functions in the test's own process, against a project that only this test file uses.
  * No trigger fires there, so a test delivers each one itself with `functions.<name>.run(event)`.
  */
 export function setUpServer(dependencyOverrides) {
-  const backend = connectBackend(`demo-test-${randomUUID().slice(0, 8)}`);
+  const backend = connectBackend(createProjectId());
   const sentMail = [];
   const dependencies = {
     auth: backend.auth,

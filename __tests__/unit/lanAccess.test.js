@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { forwardPort, selectLanAddress } from '../../dev/commands/lanAccess';
+import { startHttpServer } from '../support/httpServer';
 
 const LOOPBACK = { lo: [{ address: '127.0.0.1', internal: true }] };
 const WIFI = { en0: [{ address: 'fe80::1' }, { address: '192.168.1.20' }] };
@@ -23,14 +23,11 @@ test('a public address is never selected unasked', () => {
 });
 
 test('a forwarded port relays a request and its response', async () => {
-  const server = createServer((request, response) => response.end(request.url));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address();
-  const relay = await forwardPort('127.0.0.1', 0, port);
+  const { port } = new URL(await startHttpServer((request, response) => response.end(request.url)));
+  const relay = await forwardPort('127.0.0.1', 0, Number(port));
 
-  const response = await fetch(`http://127.0.0.1:${relay.address().port}/ping`);
+  const response = await fetch(`http://127.0.0.1:${relay.address().port}/ping`, { headers: { Connection: 'close' } });
 
   expect(await response.text()).toBe('/ping');
-  server.closeAllConnections();
-  await Promise.all([server, relay].map((listener) => once(listener.close(), 'close')));
+  await once(relay.close(), 'close');
 });
