@@ -8,8 +8,6 @@ const DEFAULT_PERIOD = { open: '11:00', close: '22:00' };
 const NEXT_PERIOD_GAP_HOURS = 1;
 const NEXT_PERIOD_LENGTH_HOURS = 3;
 
-export const PERIODS_BY_MODE = { closed: [], custom: [DEFAULT_PERIOD], all_day: [ALL_DAY_PERIOD] };
-
 export function toFormDays(hours) {
   return WEEKDAY_LABELS.map((_, weekday) => ({
     periods: hours.filter(({ day }) => day === weekday).map(({ open, close }) => ({ open, close })),
@@ -20,11 +18,25 @@ export function toHours(days) {
   return days.flatMap(({ periods }, day) => periods.map((period) => ({ day, ...period })));
 }
 
-/** Returns a key of PERIODS_BY_MODE. */
+/** Returns 'closed', 'custom' or 'all_day'. */
 export function getDayMode(periods) {
   if (periods.length === 0) return 'closed';
   const [{ open, close }] = periods;
   return periods.length === 1 && open === ALL_DAY_PERIOD.open && close === ALL_DAY_PERIOD.close ? 'all_day' : 'custom';
+}
+
+/** Returns the periods of a day that switches to `mode`. `lastCustomPeriods` is null if the day has had none. */
+export function getModePeriods(mode, lastCustomPeriods) {
+  if (mode === 'closed') return [];
+  if (mode === 'all_day') return [ALL_DAY_PERIOD];
+  return lastCustomPeriods ?? [DEFAULT_PERIOD];
+}
+
+/** Lists each weekday's periods if its mode is 'custom', and otherwise its entry in `previousPeriodsByDay`, or null. */
+export function listLastCustomPeriods(days, previousPeriodsByDay = []) {
+  return days.map(({ periods }, weekday) =>
+    getDayMode(periods) === 'custom' ? periods : (previousPeriodsByDay[weekday] ?? null),
+  );
 }
 
 export function setDayPeriods(days, weekdays, periods) {

@@ -86,6 +86,19 @@ describe('hours', () => {
     await waitForBusiness(business, { hours });
   });
 
+  test('restores the entered hours when a closed day reopens, also after its row was collapsed', async () => {
+    await renderAsOwner('HoursEditor');
+    await press('Set hours', 'radio');
+    await pickDateTime('Closes', '15:00');
+    await press('Closed', 'radio');
+    await press('Tuesday, Closed');
+    await press('Monday, Closed');
+
+    await press('Set hours', 'radio');
+
+    expect(await screen.findByRole('button', { name: /^Monday, 11\sAM\s–\s3\sPM$/ })).toBeOnTheScreen();
+  });
+
   test('previews a business that never closes', async () => {
     await renderAsOwner('HoursEditor');
 

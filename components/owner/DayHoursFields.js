@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_DAILY_PERIOD_COUNT } from '../../functions/shared/schemas/business';
-import { PERIODS_BY_MODE, appendPeriod, getDayMode } from '../../utils/hoursForm';
+import { appendPeriod, getDayMode, getModePeriods } from '../../utils/hoursForm';
 import Button from '../ui/Button';
 import SegmentedControl from '../ui/SegmentedControl';
 import PeriodFields from './PeriodFields';
@@ -11,13 +11,13 @@ const MODE_OPTIONS = [
   { value: 'all_day', label: '24 hours' },
 ];
 
-/** Edits the `periods` of one weekday. */
-export default function DayHoursFields({ dayLabel, periods, onChange, onCopy }) {
+/** Edits the `periods` of one weekday. Switching back to Set hours restores `lastCustomPeriods`. */
+export default function DayHoursFields({ dayLabel, periods, lastCustomPeriods, onChange, onCopy }) {
   const mode = getDayMode(periods);
   const isCustom = mode === 'custom';
 
   function changeMode(newMode) {
-    if (newMode !== mode) onChange(PERIODS_BY_MODE[newMode]);
+    if (newMode !== mode) onChange(getModePeriods(newMode, lastCustomPeriods));
   }
 
   return (

@@ -5,7 +5,7 @@ import { MONDAY_FIRST_DAYS } from '../../functions/shared/formatting';
 import { WEEKDAY_LABELS } from '../../functions/shared/labels';
 import { hoursFormSchema } from '../../functions/shared/schemas/business';
 import { useSaveHours } from '../../hooks/useBusinessWrites';
-import { setDayPeriods, toFormDays, toHours } from '../../utils/hoursForm';
+import { listLastCustomPeriods, setDayPeriods, toFormDays, toHours } from '../../utils/hoursForm';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import BusinessEditorFrame from './BusinessEditorFrame';
@@ -24,9 +24,16 @@ export default function HoursForm({ business }) {
   const [isCopying, setIsCopying] = useState(false);
   const days = field.value;
   const hours = toHours(days);
+  const [lastCustomPeriodsByDay, setLastCustomPeriodsByDay] = useState(() => listLastCustomPeriods(days));
+
+  function changePeriods(weekdays, periods) {
+    const newDays = setDayPeriods(days, weekdays, periods);
+    field.onChange(newDays);
+    setLastCustomPeriodsByDay(listLastCustomPeriods(newDays, lastCustomPeriodsByDay));
+  }
 
   function copyExpandedDay(targetDays) {
-    field.onChange(setDayPeriods(days, targetDays, days[expandedDay].periods));
+    changePeriods(targetDays, days[expandedDay].periods);
     setIsCopying(false);
     setExpandedDay(null);
   }
@@ -47,7 +54,8 @@ export default function HoursForm({ business }) {
             <DayHoursFields
               dayLabel={WEEKDAY_LABELS[day]}
               periods={days[day].periods}
-              onChange={(periods) => field.onChange(setDayPeriods(days, [day], periods))}
+              lastCustomPeriods={lastCustomPeriodsByDay[day]}
+              onChange={(periods) => changePeriods([day], periods)}
               onCopy={() => setIsCopying(true)}
             />
           </DayHoursRow>
