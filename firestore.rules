@@ -111,6 +111,11 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    // Only a visible business has an entry.
+    match /mapEntries/{businessId} {
+      allow read: if true;
+    }
+
     match /businesses/{businessId} {
       function isPeriod(period) {
         return period.size() == 3 && period.day in [0, 1, 2, 3, 4, 5, 6]

@@ -60,6 +60,7 @@ export const {
   startPasskeySignIn,
   submitClaim,
   submitReport,
+  syncMapEntryOfBusiness,
   syncNewSavedEvent,
   syncSavedEventsOfBusiness,
   syncSavedEventsOfEvent,

@@ -1,6 +1,7 @@
-import { collection, doc, query, where } from 'firebase/firestore';
+import { doc } from 'firebase/firestore';
 import { isBusinessLive } from '../functions/shared/businesses';
-import { subscribeToDocument, subscribeToQuery } from './listeners';
+import { subscribeToDocument } from './listeners';
+import { subscribeToLiveBusinesses } from './mapService';
 import { callFunction } from './requests';
 
 export function goLive(firebase, { businessId, requestId, message, durationMinutes }) {
@@ -17,15 +18,9 @@ export function subscribeToBusinessStats(firebase, businessId, observer) {
 
 /** Calls `onStart` with each business of the city that goes live after the first snapshot. */
 export function subscribeToBroadcastStarts(firebase, { cityId, clock }, onStart) {
-  const liveBusinesses = query(
-    collection(firebase.firestore, 'businesses'),
-    where('cityId', '==', cityId),
-    where('hidden', '==', false),
-    where('liveUntil', '>', new Date(clock.getNowMs())),
-  );
   let previousBusinesses = null;
 
-  function onData(businesses) {
+  function onData({ businesses }) {
     const selectLive = (list) => list.filter((business) => isBusinessLive(business, clock.getNowMs()));
     const alreadyLiveIds = new Set(selectLive(previousBusinesses ?? businesses).map(({ id }) => id));
     previousBusinesses = businesses;
@@ -35,5 +30,5 @@ export function subscribeToBroadcastStarts(firebase, { cityId, clock }, onStart)
   }
 
   // The listener restarts by itself, and a missed banner needs no message.
-  return subscribeToQuery(liveBusinesses, { onData, onError() {} });
+  return subscribeToLiveBusinesses(firebase, { cityId, nowMs: clock.getNowMs() }, { onData, onError() {} });
 }

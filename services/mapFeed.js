@@ -3,6 +3,7 @@ import { planQueries } from '../utils/map/queryPlan';
 // Listeners outside the viewport stay open up to this total, so that panning back reads nothing.
 export const MAX_LISTENER_COUNT = 80;
 
+/** Of several copies of a business, the last one is kept. */
 function mergeBusinesses(lists) {
   const businessesById = new Map(lists.flat().map((business) => [business.id, business]));
   // Clustering depends on the order of its input, which must not vary with the order of the listeners.
@@ -33,7 +34,11 @@ export function createMapFeed({ subscribe, onChange, savedArea }) {
     const isComplete = areaListeners.every((listener) => listener.businesses);
     const fallback = !isComplete && lastComplete?.cityId === cityId ? lastComplete : null;
     const cityListeners = [...listeners].filter((listener) => listener.cityId === cityId);
-    const merged = mergeBusinesses([fallback, ...cityListeners].map((source) => source?.businesses ?? []));
+    // Only the live listener's copy of a business has its broadcast.
+    const liveListener = cityListeners.find((listener) => listener.kind === 'live');
+    const merged = mergeBusinesses(
+      [fallback, ...cityListeners, liveListener].map((source) => source?.businesses ?? []),
+    );
     const hasNewBusinesses = !hasSameEntries(merged, businesses);
     if (hasNewBusinesses) businesses = merged;
 

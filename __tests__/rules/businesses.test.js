@@ -38,6 +38,13 @@ describe('cities', () => {
     expectDenied(updateDoc(doc(getClient(world.moderator), 'cities', world.city.id), { name: 'Mobile' })));
 });
 
+describe('map entries', () => {
+  test('a guest can read them', () => expectAllowed(getDocs(collection(getClient(), 'mapEntries'))));
+
+  test('an owner cannot write that of their business', () =>
+    expectDenied(updateDoc(doc(getClient(world.owner), 'mapEntries', world.business.id), { rows: '[]' })));
+});
+
 describe('reading a business', () => {
   const addHiddenBusiness = () => seed.addBusiness(world.city, { owner: world.owner, hidden: true });
 

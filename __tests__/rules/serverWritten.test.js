@@ -57,6 +57,7 @@ describe.each([
   'rateLimits',
   'broadcasts',
   'alertPages',
+  'futureEvents',
   'invitations',
   'photoRenditions',
   'devOutbox',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { unpackMapEntry } from '../../functions/shared/mapEntries';
 import { readCityDirectory } from '../../scripts/cityImport/readCityDirectory';
 import { writeCityDocument, writeListings } from '../../scripts/cityImport/writeCity';
 import { connectBackend } from '../support/backend';
@@ -57,6 +58,16 @@ test('a renamed venue keeps its listing', async () => {
   await importFiles(buildVenueFile('Undertow'));
 
   expect(await findListings()).toMatchObject([{ id, name: 'Undertow' }]);
+});
+
+test.each([
+  ['a new', ['Undertow']],
+  ['a renamed', ['Spindrift', 'Undertow']],
+])('%s venue has a current map entry', async (_, names) => {
+  for (const name of names) await importFiles(buildVenueFile(name));
+
+  const entries = await findDocuments('mapEntries', { cityId: city.id });
+  expect(entries.map(unpackMapEntry)).toMatchObject([{ name: 'Undertow' }]);
 });
 
 test('a second source for an imported venue adds no listing', async () => {

@@ -27,3 +27,12 @@ test.each(['demo-copper-pelican', 'demo-roux-on-wheels'])('the server derives th
 
   expect(await backend.readDocument(`businesses/${id}`)).toMatchObject({ upcomingItems, itemCounts });
 });
+
+test.each(['mapEntries', 'futureEvents'])('the server derives the same %s document', async (collectionName) => {
+  const id = 'demo-copper-pelican';
+
+  await rebuildUpcomingItems({ firestore: backend.firestore, clock: { getNowMs: () => nowMs } }, id);
+
+  const expected = documents[collectionName].find((document) => document.id === id);
+  expect(await backend.readDocument(`${collectionName}/${id}`)).toEqual(expected);
+});

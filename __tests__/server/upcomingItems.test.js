@@ -2,13 +2,19 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { geohashForLocation } from 'geofire-common';
 import { buildEventDocument, buildPopupDocument, buildSpecialDocument } from '../../dev/fixtures/itemDocuments';
+import { buildBusinessDocument } from '../../functions/shared/businesses';
 import { getCalendarDate } from '../../functions/shared/cityTime';
 import { convertTimestamps } from '../../functions/shared/documents';
 import { DAY_MS } from '../../functions/shared/durations';
-import { buildUpcomingFields, rebuildUpcomingItems } from '../../functions/src/items/upcomingItems';
+import { buildMapEntry } from '../../functions/shared/mapEntries';
+import {
+  buildFutureEventsDocument,
+  buildUpcomingFields,
+  rebuildUpcomingItems,
+} from '../../functions/src/items/upcomingItems';
 import { setUpServer } from '../support/server';
 
-const { seed, firestore, functions, dependencies, readDocument, recordChange } = setUpServer();
+const { seed, functions, dependencies, readDocument, recordChange } = setUpServer();
 
 const addBusiness = async () => seed.addBusiness(await seed.addCity());
 const readBusiness = ({ id }) => readDocument(`businesses/${id}`);
@@ -80,9 +86,10 @@ test('a trigger whose write was already seen does not write again', async () => 
   expect((await readBusiness(business)).updatedAtMs).toBe(updatedAtMs);
 });
 
-test('the largest valid items, at twice the quota, still fit in the business document', async () => {
-  const business = await addBusiness();
+describe('the largest valid items, at twice the quota', () => {
+  const business = { id: 'largest', timezone: 'America/Chicago', lat: 30, lng: -90 };
   const longId = 'a'.repeat(200);
+  const buildText = (length) => '🦞'.repeat(length);
   const buildModels = (count, buildDocument) =>
     Array.from({ length: count }, (_, index) => ({
       id: longId,
@@ -90,28 +97,33 @@ test('the largest valid items, at twice the quota, still fit in the business doc
       startMs: Date.now(),
       endMs: Date.now() + DAY_MS,
     }));
-  const text = (length) => '🦞'.repeat(length);
-  const fields = buildUpcomingFields(
-    {
-      specials: buildModels(100, () => buildSpecialDocument(business, { title: text(60), deal: text(200) })),
-      events: buildModels(2000, (index) =>
-        buildEventDocument(business, {
-          title: text(80),
-          locationLabel: text(80),
-          seriesId: longId,
-          lat: index / 25,
-          lng: 0,
-        }),
-      ),
-      popups: buildModels(2000, (index) => buildPopupDocument(business, { label: text(80), lat: -index / 25 })),
-    },
-    Date.now(),
-  );
+  const items = {
+    specials: buildModels(100, () => buildSpecialDocument(business, { title: buildText(60), deal: buildText(200) })),
+    events: buildModels(2000, (index) =>
+      buildEventDocument(business, {
+        title: buildText(80),
+        locationLabel: buildText(80),
+        seriesId: longId,
+        lat: index / 25,
+        lng: 0,
+      }),
+    ),
+    popups: buildModels(2000, (index) => buildPopupDocument(business, { label: buildText(80), lat: -index / 25 })),
+  };
+  const fields = buildUpcomingFields(items, Date.now());
+  const businessDocument = buildBusinessDocument({ ...business, ...fields }, Date.now());
 
-  await firestore.doc(`businesses/${business.id}`).update(fields);
+  test.each([
+    ['business', businessDocument],
+    ['map entry', buildMapEntry(businessDocument)],
+    ['futureEvents', buildFutureEventsDocument(items.events)],
+  ])('still fit in the %s document', (_, document) => {
+    expect(Buffer.byteLength(JSON.stringify(document))).toBeLessThan(1024 * 1024);
+  });
 
-  expect(Buffer.byteLength(JSON.stringify(await readBusiness(business)))).toBeLessThan(1024 * 1024);
-  expect(fields.upcomingItems.isTruncated).toBe(true);
+  test('are marked as truncated', () => {
+    expect(fields.upcomingItems.isTruncated).toBe(true);
+  });
 });
 
 describe('the nightly refresh', () => {

@@ -139,6 +139,16 @@ describe('results', () => {
     expect(getResult().businesses).toEqual([{ id: 'current' }]);
   });
 
+  test('the live listener’s copy of a business replaces that of a cell opened later', () => {
+    const { showArea, getResult } = setUpFeed();
+    const liveListener = showArea().find(({ kind }) => kind === 'live');
+    const [cellListener] = showArea({ shouldIncludeAll: true });
+    liveListener.onData({ businesses: [{ id: 'bar', liveUntilMs: 1 }] });
+    cellListener.onData({ businesses: [{ id: 'bar' }] });
+    jest.runAllTimers();
+    expect(getResult().businesses).toEqual([{ id: 'bar', liveUntilMs: 1 }]);
+  });
+
   test('another city shows none of this city’s businesses', () => {
     const { showArea, answerAll, getResult } = setUpFeed();
     showArea();

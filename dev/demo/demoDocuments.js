@@ -1,3 +1,4 @@
+import { deriveFutureEvents, deriveMapEntries } from '../fixtures/documentModels.js';
 import { BUSINESS_DEFINITIONS } from './businesses/index.js';
 import { buildDemoBusiness, buildDemoBusinessStats } from './demoBusinesses.js';
 import { buildDemoItems } from './demoItems.js';
@@ -17,6 +18,8 @@ export function buildDemoDocuments(nowMs) {
   return {
     cities: [DEMO_CITY],
     businesses,
+    mapEntries: deriveMapEntries(businesses),
+    futureEvents: businesses.map(({ id }, index) => deriveFutureEvents(id, itemSets[index].events, nowMs)),
     businessStats: businesses
       .filter(({ claimed }) => claimed)
       .map((business) => buildDemoBusinessStats(business, memberDocuments.follows, nowMs)),

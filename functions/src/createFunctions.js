@@ -6,6 +6,7 @@ import { createGeocodingFunctions } from './geocoding/index.js';
 import { createHttpFunctions } from './http/index.js';
 import { createItemFunctions } from './items/index.js';
 import { createLiveFunctions } from './live/index.js';
+import { createMapFunctions } from './map/index.js';
 import { createModerationFunctions } from './moderation/index.js';
 import { createNotificationFunctions } from './notifications/index.js';
 import { createOwnerFunctions } from './owners/index.js';
@@ -34,6 +35,7 @@ export function createFunctions(dependencies) {
     ...createHttpFunctions(dependencies),
     ...createItemFunctions(dependencies),
     ...createLiveFunctions(dependencies),
+    ...createMapFunctions(dependencies),
     ...createModerationFunctions(dependencies),
     ...createNotificationFunctions(dependencies),
     ...createOwnerFunctions(dependencies),

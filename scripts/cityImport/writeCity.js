@@ -2,11 +2,16 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 import { buildBusinessDocument } from '../../functions/shared/businesses.js';
+import { writeMapEntry } from '../../functions/src/map/mapEntrySync.js';
 import { createVenueIndex } from './duplicates.js';
 
 const ALREADY_EXISTS_CODE = 6;
 const FAILED_PRECONDITION_CODE = 9;
+
+// With a round trip of 80 ms, this is the 500 writes a second at which Firestore advises to start.
+const MAX_CONCURRENT_COMMITS = 20;
 
 /** Replaces the file atomically, since the functions may read it at any time. Resolves to its path. */
 export async function writeAddressFile(directory, cityId, addresses) {
@@ -42,18 +47,25 @@ function matchSnapshots(listings, snapshots) {
 }
 
 /** Resolves to the outcome's name. The preconditions protect a listing that is claimed or hidden after it was read. */
-async function writeListing(firestore, writer, { candidateIds, fields }, snapshot) {
+async function writeListing(firestore, { candidateIds, fields }, snapshot) {
   const updatedAt = FieldValue.serverTimestamp();
   if (!snapshot) {
-    const document = buildBusinessDocument({ ...fields, updatedAt }, Date.now());
-    await writer.create(firestore.doc(`businesses/${candidateIds[0]}`), document);
+    const businessRef = firestore.doc(`businesses/${candidateIds[0]}`);
+    const business = buildBusinessDocument({ ...fields, updatedAt }, Date.now());
+    const batch = firestore.batch().create(businessRef, business);
+    writeMapEntry(batch, businessRef, business);
+    await batch.commit();
     return 'created';
   }
   if (snapshot.get('claimed')) return 'claimed';
   if (snapshot.get('hidden')) return 'hidden';
   if (Object.entries(fields).every(([field, value]) => isDeepStrictEqual(snapshot.get(field), value)))
     return 'unchanged';
-  await writer.update(snapshot.ref, { ...fields, updatedAt }, { lastUpdateTime: snapshot.updateTime });
+  const batch = firestore
+    .batch()
+    .update(snapshot.ref, { ...fields, updatedAt }, { lastUpdateTime: snapshot.updateTime });
+  writeMapEntry(batch, snapshot.ref, { ...snapshot.data(), ...fields });
+  await batch.commit();
   return 'updated';
 }
 
@@ -67,14 +79,13 @@ export async function writeListings(firestore, { city, listings }, onProgress = 
   const counts = { created: 0, updated: 0, unchanged: 0, claimed: 0, hidden: 0, conflicting: 0 };
   const stored = await firestore.collection('businesses').where('cityId', '==', city.id).get();
   const snapshots = matchSnapshots(listings, stored.docs);
-  const writer = firestore.bulkWriter();
   let completedCount = 0;
-  const writes = listings.map(async (listing, index) => {
-    const outcome = await writeListing(firestore, writer, listing, snapshots[index]).catch(classifyWriteError);
+  async function writeAndCount(listing, index) {
+    const outcome = await writeListing(firestore, listing, snapshots[index]).catch(classifyWriteError);
     counts[outcome] += 1;
     completedCount += 1;
     onProgress(completedCount);
-  });
-  await Promise.all([...writes, writer.close()]);
+  }
+  await pMap(listings, writeAndCount, { concurrency: MAX_CONCURRENT_COMMITS });
   return counts;
 }

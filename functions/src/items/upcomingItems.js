@@ -3,6 +3,8 @@ import { geohashForLocation } from 'geofire-common';
 import { toModel } from '../../shared/documents.js';
 import { DAY_MS } from '../../shared/durations.js';
 import { MAX_ITEM_COUNT, UPCOMING_ITEM_DAYS } from '../../shared/limits.js';
+import { ITEM_COPY_FIELDS } from '../../shared/mapEntries.js';
+import { writeMapEntry } from '../map/mapEntrySync.js';
 
 const OFFSITE_PRECISIONS = [4, 5, 6];
 const HORIZON_MS = UPCOMING_ITEM_DAYS * DAY_MS;
@@ -10,23 +12,20 @@ const HORIZON_MS = UPCOMING_ITEM_DAYS * DAY_MS;
 // Three lists of this size, with their geohashes, stay under Firestore's 1 MiB document limit.
 const MAX_LIST_BYTES = 250_000;
 
+// One list of this size stays under the same limit.
+const MAX_FUTURE_EVENT_BYTES = 900_000;
+
 // Covers the date's timezone offset and an overnight end.
 const ONE_TIME_SPECIAL_MARGIN_MS = 3 * DAY_MS;
 
-const MAP_FIELDS = {
-  specials: ['id', 'title', 'deal', 'kind', 'days', 'date', 'start', 'end', 'soldOutDate', 'confirmedAtMs'],
-  events: ['id', 'title', 'type', 'startMs', 'endMs', 'cover', 'lat', 'lng', 'locationLabel', 'seriesId'],
-  popups: ['id', 'label', 'lat', 'lng', 'startMs', 'endMs'],
-};
-
-/** Returns the map's copies of as many leading `items` as fit in MAX_LIST_BYTES. */
-function copyForMap(items, fields) {
+/** Returns copies of as many leading `items` as fit in `maxByteCount`. */
+function copyItems(items, fields, maxByteCount = MAX_LIST_BYTES) {
   const copies = [];
   let byteCount = 0;
   for (const item of items) {
     const copy = Object.fromEntries(fields.map((field) => [field, item[field] ?? null]));
     byteCount += Buffer.byteLength(JSON.stringify(copy));
-    if (byteCount > MAX_LIST_BYTES) break;
+    if (byteCount > maxByteCount) break;
     copies.push(copy);
   }
   return copies;
@@ -40,10 +39,14 @@ function selectCurrentSpecials(specials, nowMs) {
   return specials.filter((special) => !special.hidden && getSpecialExpiryMs(special) > nowMs);
 }
 
-function selectUpcoming(items, nowMs) {
+function selectScheduled(items) {
   return items
-    .filter(({ hidden, status, startMs }) => !hidden && status !== 'cancelled' && startMs < nowMs + HORIZON_MS)
+    .filter(({ hidden, status }) => !hidden && status !== 'cancelled')
     .sort((first, second) => first.startMs - second.startMs);
+}
+
+function selectUpcoming(items, nowMs) {
+  return selectScheduled(items).filter(({ startMs }) => startMs < nowMs + HORIZON_MS);
 }
 
 function listOffsiteGeohashes(items) {
@@ -73,9 +76,9 @@ export function buildUpcomingFields({ specials, events, popups }, nowMs) {
     selectUpcoming(popups, nowMs),
   ];
   const copies = {
-    specials: copyForMap(selected[0], MAP_FIELDS.specials),
-    events: copyForMap(selected[1], MAP_FIELDS.events),
-    popups: copyForMap(selected[2], MAP_FIELDS.popups),
+    specials: copyItems(selected[0], ITEM_COPY_FIELDS.specials),
+    events: copyItems(selected[1], ITEM_COPY_FIELDS.events),
+    popups: copyItems(selected[2], ITEM_COPY_FIELDS.popups),
   };
   const copyCount = Object.values(copies).flat().length;
   return {
@@ -85,6 +88,11 @@ export function buildUpcomingFields({ specials, events, popups }, nowMs) {
     itemCounts: { specials: specials.length, events: events.length, popups: popups.length },
     itemsStaleAt: findNextChangeDate({ specials, events, popups }, nowMs),
   };
+}
+
+/** Returns the `futureEvents` document of a business, through which search reads all of its events at once. */
+export function buildFutureEventsDocument(events) {
+  return { events: copyItems(selectScheduled(events), ITEM_COPY_FIELDS.events, MAX_FUTURE_EVENT_BYTES) };
 }
 
 async function readItems(firestore, transaction, businessId, nowMs) {
@@ -103,10 +111,11 @@ async function readItems(firestore, transaction, businessId, nowMs) {
 }
 
 /**
- * Rebuilds from the source collections in a transaction, since triggers arrive unordered and
- * sometimes twice. It writes even when the copy is unchanged, because search follows `updatedAt`
- * for events past the copy's horizon. `changedAt`, the commit time of the write that prompted it,
- * skips the work when an earlier rebuild has seen that write.
+ * Rebuilds the business's copy of its items, its map entry and its `futureEvents` from the source
+ * collections in a transaction, since triggers arrive unordered and sometimes twice. It writes even
+ * when the copy is unchanged, because search follows `updatedAt` for events past the copy's horizon.
+ * `changedAt`, the commit time of the write that prompted it, skips the work when an earlier rebuild
+ * has seen that write.
  */
 export function rebuildUpcomingItems({ firestore, clock }, businessId, { changedAt } = {}) {
   return firestore.runTransaction(async (transaction) => {
@@ -114,11 +123,14 @@ export function rebuildUpcomingItems({ firestore, clock }, businessId, { changed
     if (!business.exists || (changedAt && business.get('itemsReadAt') > changedAt)) return;
 
     const nowMs = clock.getNowMs();
-    const fields = buildUpcomingFields(await readItems(firestore, transaction, businessId, nowMs), nowMs);
+    const items = await readItems(firestore, transaction, businessId, nowMs);
+    const fields = buildUpcomingFields(items, nowMs);
     transaction.update(business.ref, {
       ...fields,
       itemsReadAt: business.readTime,
       updatedAt: FieldValue.serverTimestamp(),
     });
+    writeMapEntry(transaction, business.ref, { ...business.data(), ...fields });
+    transaction.set(firestore.doc(`futureEvents/${businessId}`), buildFutureEventsDocument(items.events));
   });
 }

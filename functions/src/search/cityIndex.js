@@ -6,30 +6,18 @@ import { createSearchIndex, updateSearchIndex } from '../../shared/search.js';
 // A server timestamp is taken shortly before its write commits, so a refresh looks back past the last one.
 export const REFRESH_OVERLAP_MS = 5 * SECOND_MS;
 
-const EVENT_QUERY_CONCURRENCY = 25;
-
-const EVENT_FIELDS = ['title', 'type', 'start', 'end', 'cover', 'lat', 'lng', 'seriesId', 'status'];
+const EVENT_READ_CONCURRENCY = 25;
 
 /**
  * Returns `business` with all of its future events in `upcomingItems`, which holds only the next 14 days.
  * `indexedBusiness` is its previous version, if any, whose events are current until the items are rebuilt.
  */
-async function addLaterEvents({ firestore, clock }, business, indexedBusiness) {
+async function addLaterEvents({ firestore }, business, indexedBusiness) {
   if (business.hidden || business.itemCounts.events <= business.upcomingItems.events.length) return business;
   if (indexedBusiness && indexedBusiness.itemsReadAtMs === business.itemsReadAtMs) {
     return { ...business, upcomingItems: indexedBusiness.upcomingItems };
   }
-  const snapshot = await firestore
-    .collection('events')
-    .where('businessId', '==', business.id)
-    .where('hidden', '==', false)
-    .where('end', '>', new Date(clock.getNowMs()))
-    .select(...EVENT_FIELDS)
-    .get();
-  const events = snapshot.docs
-    .map(toModel)
-    .filter(({ status }) => status !== 'cancelled')
-    .sort((first, second) => first.startMs - second.startMs);
+  const events = (await firestore.doc(`futureEvents/${business.id}`).get()).get('events');
   return { ...business, upcomingItems: { ...business.upcomingItems, events } };
 }
 
@@ -57,7 +45,7 @@ export async function loadCityIndex(dependencies, cityId) {
 
   async function applyQuery(query) {
     const { docs, readTime } = await query.get();
-    await pMap(docs, indexBusiness, { concurrency: EVENT_QUERY_CONCURRENCY });
+    await pMap(docs, indexBusiness, { concurrency: EVENT_READ_CONCURRENCY });
     readTimeMs = Math.max(readTimeMs, readTime.toMillis());
     return searchIndex;
   }
