@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { getMemberDocumentId } from '../../functions/shared/documents';
-import { HOUR_MS } from '../../functions/shared/durations';
+import { DAY_MS, HOUR_MS } from '../../functions/shared/durations';
 import { buildSavedEventCopy } from '../../functions/shared/savedEvents';
 import { setUpServer } from '../support/server';
 import { getDateAhead, getTimeAhead } from '../support/time';
@@ -135,6 +135,18 @@ describe('the saved copy', () => {
     expect(await readSavedEvent()).toMatchObject({ title: event.title });
   });
 
+  test('follows an edit that is reverted while its trigger is between its read and its commit', async () => {
+    const deliverTrigger = await writeEventFields({ status: 'cancelled' });
+    const batch = firestore.batch();
+    const commitBatch = batch.commit.bind(batch);
+    batch.commit = () => updateEvent({ status: 'scheduled' }).then(commitBatch);
+    jest.spyOn(firestore, 'batch').mockReturnValueOnce(batch);
+
+    await deliverTrigger();
+
+    expect(await readSavedEvent()).toMatchObject({ status: 'scheduled' });
+  });
+
   test('is updated for each of 450 members', async () => {
     const batch = firestore.batch();
     for (let index = 1; index < 450; index += 1) {
@@ -251,5 +263,94 @@ describe('a member who saved the event', () => {
     await updateEvent({ status: 'cancelled' });
 
     expect(sentMessages).toEqual([]);
+  });
+});
+
+describe('a member who saved three dates of a series', () => {
+  let series;
+
+  beforeEach(async () => {
+    const seriesId = randomUUID();
+    series = [];
+    for (const dayCount of [1, 8, 15]) {
+      series.push(await seed.addEvent(business, { seriesId, startMs: getTimeAhead(dayCount, '21:00') }));
+    }
+    await Promise.all(series.map((seriesEvent) => seed.addSavedEvent(member, seriesEvent, business)));
+  });
+
+  function shiftTimes({ startMs, endMs }, shiftMs = HOUR_MS) {
+    return { start: new Date(startMs + shiftMs), end: new Date(endMs + shiftMs) };
+  }
+
+  /** Updates each date with `getFields(event)`, and resolves to the functions that deliver their triggers. */
+  function writeSeries(getFields) {
+    return Promise.all(
+      series.map(async (seriesEvent) => {
+        const change = await recordChange(`events/${seriesEvent.id}`, (eventRef) =>
+          eventRef.update(getFields(seriesEvent)),
+        );
+        return () => functions.syncSavedEventsOfEvent.run(change);
+      }),
+    );
+  }
+
+  async function updateSeries(getFields) {
+    for (const deliverTrigger of await writeSeries(getFields)) await deliverTrigger();
+  }
+
+  test('is notified once of a move, with the soonest date, although triggers are unordered and repeated', async () => {
+    const triggers = await writeSeries(shiftTimes);
+
+    for (const index of [2, 0, 2, 1, 0]) await triggers[index]();
+
+    expect(sentMessages).toMatchObject([
+      {
+        title: 'New time: Gulf Coast trivia',
+        body: 'Tomorrow at 10 PM and 2 more dates · The Copper Pelican',
+        data: { eventId: series[0].id },
+      },
+    ]);
+  });
+
+  test('is notified once of a cancellation whose triggers run at the same time', async () => {
+    const triggers = await writeSeries(() => ({ status: 'cancelled' }));
+
+    await Promise.all(triggers.map((deliverTrigger) => deliverTrigger()));
+
+    expect(sentMessages).toMatchObject([{ title: 'Cancelled: Gulf Coast trivia' }]);
+  });
+
+  test('is notified once when a move puts one date on a closed date', async () => {
+    await updateBusiness({ closedDates: [getDateAhead(9)] });
+
+    await updateSeries((seriesEvent) => shiftTimes(seriesEvent, DAY_MS));
+
+    expect(sentMessages).toMatchObject([{ title: 'Schedule change: Gulf Coast trivia' }]);
+  });
+
+  test('is notified again of a second edit', async () => {
+    await updateSeries(shiftTimes);
+    await updateSeries(() => ({ status: 'cancelled' }));
+
+    expect(sentMessages).toHaveLength(2);
+  });
+
+  test('is notified separately of an event outside the series', async () => {
+    await writeEventFields({ status: 'cancelled' });
+
+    await updateSeries(() => ({ status: 'cancelled' }));
+
+    expect(sentMessages.map(({ data }) => data.eventId).sort()).toEqual([event.id, series[0].id].sort());
+  });
+
+  test('does not share the notification with a member who saved one date', async () => {
+    const otherMember = await seed.addDocument('users', { pushToken: randomUUID() });
+    await seed.addSavedEvent(otherMember, series[0], business);
+
+    await updateSeries(shiftTimes);
+
+    expect(sentMessages.filter(({ token }) => token === otherMember.pushToken)).toMatchObject([
+      { body: 'Tomorrow at 10 PM · The Copper Pelican' },
+    ]);
   });
 });

@@ -1,4 +1,5 @@
-import { formatDayAndTime, joinDetails } from '../../shared/formatting.js';
+import { formatCount, formatDayAndTime, joinDetails } from '../../shared/formatting.js';
+import { groupBySeries } from '../../shared/series.js';
 import { sendPushes } from '../notifications/sendPushes.js';
 
 function isCalledOff({ status }) {
@@ -12,20 +13,37 @@ function getChangeLabel(before, after) {
   return isCalledOff(before) ? 'Back on' : null;
 }
 
-/** Returns the notification for a saved event that went from the model `before` to `after`, or null. */
-export function buildChangeAlert(before, after, nowMs) {
-  const changeLabel = getChangeLabel(before, after);
-  if (!changeLabel || Math.max(before.endMs, after.endMs) <= nowMs) return null;
-  const { userId, eventId, businessId, businessName, title, status, startMs, timezone } = after;
+/** Returns the notification for `changes`: one member's changed dates of one event or series, in start order. */
+function buildAlert(changes, nowMs) {
+  const [{ changeLabel, userId, eventId, businessId, businessName, title, startMs, timezone }, ...laterChanges] =
+    changes;
+  const hasSingleLabel = laterChanges.every((change) => change.changeLabel === changeLabel);
+  const firstDate = formatDayAndTime(startMs, nowMs, timezone);
   return {
     userId,
-    title: `${changeLabel}: ${title}`,
+    title: `${hasSingleLabel ? changeLabel : 'Schedule change'}: ${title}`,
     body: joinDetails(
-      formatDayAndTime(startMs, nowMs, timezone),
-      status === 'closed' ? `${businessName} is closed` : businessName,
+      laterChanges.length > 0 ? `${firstDate} and ${formatCount(laterChanges.length, 'more date')}` : firstDate,
+      changes.every(({ status }) => status === 'closed') ? `${businessName} is closed` : businessName,
     ),
     data: { eventId, businessId },
   };
+}
+
+/**
+ * Returns the notifications for `updates`, one per member and event or series. An update is
+ * `{ before, after, seriesId }`, where `before` and `after` are models of a saved event.
+ */
+export function buildChangeAlerts(updates, nowMs) {
+  const changes = updates
+    .filter(({ before, after }) => Math.max(before.endMs, after.endMs) > nowMs)
+    .map(({ before, after, seriesId }) => ({ ...after, seriesId, changeLabel: getChangeLabel(before, after) }))
+    .filter(({ changeLabel }) => changeLabel)
+    .sort((first, second) => first.startMs - second.startMs);
+  const userIds = new Set(changes.map(({ userId }) => userId));
+  return [...userIds]
+    .flatMap((userId) => groupBySeries(changes.filter((change) => change.userId === userId)))
+    .map((seriesChanges) => buildAlert(seriesChanges, nowMs));
 }
 
 /** Sends each of `alerts` to its member's device, if one is registered. */

@@ -3,7 +3,7 @@ import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firesto
 import { toModel } from '../../shared/documents.js';
 import { buildBusinessCopy } from '../../shared/savedEvents.js';
 import { MAX_INSTANCES } from '../core/callable.js';
-import { syncSavedEvents, syncSavedEventsWhere } from './savedEventSync.js';
+import { listSavingUserIds, syncSavedEvents } from './savedEventSync.js';
 
 function getCopyInputs(businessSnapshot) {
   const business = toModel(businessSnapshot);
@@ -20,20 +20,23 @@ export function createScheduleFunctions(dependencies) {
 
   return {
     syncSavedEventsOfEvent: onDocumentWritten({ ...options, document: 'events/{eventId}' }, async ({ data }) => {
-      if (data.before.exists) await syncSavedEventsWhere(dependencies, 'eventId', data.before.id);
+      if (!data.before.exists) return;
+      const userIds = await listSavingUserIds(dependencies, 'eventId', data.before.id);
+      await syncSavedEvents(dependencies, data.before.get('businessId'), userIds);
     }),
 
     syncSavedEventsOfBusiness: onDocumentUpdated(
       { ...options, document: 'businesses/{businessId}' },
       async ({ data }) => {
-        if (!isDeepStrictEqual(getCopyInputs(data.before), getCopyInputs(data.after))) {
-          await syncSavedEventsWhere(dependencies, 'businessId', data.after.id);
-        }
+        if (isDeepStrictEqual(getCopyInputs(data.before), getCopyInputs(data.after))) return;
+        const userIds = await listSavingUserIds(dependencies, 'businessId', data.after.id);
+        await syncSavedEvents(dependencies, data.after.id, userIds);
       },
     ),
 
     syncNewSavedEvent: onDocumentWritten({ ...options, document: 'savedEvents/{savedEventId}' }, async ({ data }) => {
-      if (isMemberWrite(data)) await syncSavedEvents(dependencies, [data.after.ref]);
+      if (!isMemberWrite(data)) return;
+      await syncSavedEvents(dependencies, data.after.get('businessId'), [data.after.get('userId')]);
     }),
   };
 }
