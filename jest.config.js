@@ -1,3 +1,6 @@
+// The device timezone of every test, whatever the machine's. It differs from that of the test cities.
+process.env.TZ = 'UTC';
+
 const ES_MODULE_PACKAGES = ['p-timeout', 'p-map', 'any-ascii', 'supercluster', 'kdbush', 'robust-predicates'];
 
 const REACT_NATIVE_PACKAGES = [

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pickDateTime, press } from '../support/interactions';
-import { seedOwnedBusiness } from '../support/itemEditing';
+import { seedOwner } from '../support/ownerScreens';
 import { findDocuments } from '../support/renderApp';
 import { getTimeAhead } from '../support/time';
 
 async function submitEvent({ startTime, endTime }) {
-  const { business, openRoute } = await seedOwnedBusiness();
+  const { business, openRoute } = await seedOwner();
   await openRoute('EventEditor');
   await fillField('Title', 'Brass band');
   await press('Live music');

@@ -62,7 +62,9 @@ test('a bar owner posts a special and goes live, and a guest sees both', async (
   await screen.findByText(/^You’re live until/);
 
   await renderApp({ city });
-  await press(/The band just started/);
+  await press('The Copper Pelican, live');
+  await press(/Bar · French Quarter/);
+  await screen.findByRole('heading', { name: business.name });
   expect(await screen.findByText('Half-price wings')).toBeOnTheScreen();
   expect(screen.getByText('The band just started')).toBeOnTheScreen();
 });

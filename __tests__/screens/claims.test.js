@@ -1,7 +1,8 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { addClaim } from '../../dev/fixtures/moderationDocuments';
+import { writeAddressFile } from '../../scripts/cityImport/writeCity';
 import { fillClaimantFields } from '../support/claims';
 import { fillField, press } from '../support/interactions';
 import { pickLocation } from '../support/locationPicker';
@@ -16,7 +17,6 @@ let city;
 let user;
 let business;
 
-const getAddressFilePath = () => path.join(ADDRESS_DIRECTORY, `${city.id}.json`);
 const findOwnClaims = (filter) => findDocuments('claims', { userId: user.id, ...filter });
 
 beforeEach(async () => {
@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await rm(getAddressFilePath(), { force: true });
+  await rm(path.join(ADDRESS_DIRECTORY, `${city.id}.json`), { force: true });
   await Promise.all((await findOwnClaims()).map(({ id }) => firestore.doc(`claims/${id}`).delete()));
 });
 
@@ -141,11 +141,9 @@ describe('a new listing', () => {
   });
 
   test('takes its address from a search', async () => {
-    await mkdir(ADDRESS_DIRECTORY, { recursive: true });
-    await writeFile(
-      getAddressFilePath(),
-      JSON.stringify([{ number: 2300, street: 'Saint Claude Ave', ...MARIGNY_POSITION }]),
-    );
+    await writeAddressFile(ADDRESS_DIRECTORY, city.id, [
+      { number: 2300, street: 'Saint Claude Ave', ...MARIGNY_POSITION },
+    ]);
     await openListingForm('Levee Yard');
 
     await press('Address');

@@ -4,8 +4,8 @@ import { DAY_MS } from '../../functions/shared/durations';
 import { MAX_ITEM_COUNT } from '../../functions/shared/limits';
 import { REQUEST_TIMEOUT_MS } from '../../services/requests';
 import { fillField, pickDateTime, press, waitForRemoval } from '../support/interactions';
-import { seedOwnedBusiness } from '../support/itemEditing';
 import { pickLocation } from '../support/locationPicker';
+import { seedOwner } from '../support/ownerScreens';
 import { findDocuments, firestore, readDocument, seed } from '../support/renderApp';
 import { getDateAhead, getTimeAhead, parseCityTime } from '../support/time';
 
@@ -33,16 +33,19 @@ async function pressUntilTimeout(name) {
   }
 }
 
-function seedWeeklyEvents(business) {
-  const seedWeek = (dayCount) =>
-    seed.addEvent(business, { startMs: getTimeAhead(dayCount, '19:00'), seriesId: business.id });
-  return Promise.all([2, 9, 16].map(seedWeek));
+// In sequence, because concurrent triggers on one business stall on the emulator's locks.
+async function seedWeeklyEvents(business) {
+  const events = [];
+  for (const dayCount of [2, 9, 16]) {
+    events.push(await seed.addEvent(business, { startMs: getTimeAhead(dayCount, '19:00'), seriesId: business.id }));
+  }
+  return events;
 }
 
 describe('the phone’s timezone', () => {
   test('picking January 15 at 19:30 stores 2027-01-15, not the UTC date', async () => {
     globalThis.setDeviceTimezone('America/Chicago');
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     await openRoute('SpecialEditor', {}, { nowMs: parseCityTime('2027-01-14 19:30') });
 
     await fillField('Deal', '$5 frozen daiquiris');
@@ -57,7 +60,7 @@ describe('the phone’s timezone', () => {
 
   test('a phone set to Tokyo stores 21:00 in the city’s timezone', async () => {
     globalThis.setDeviceTimezone('Asia/Tokyo');
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     await openRoute('EventEditor');
 
     await fillEvent();
@@ -73,7 +76,7 @@ describe('the phone’s timezone', () => {
 
 describe('specials', () => {
   test('a special needs only its deal, which the preview shows as it is typed', async () => {
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     await openRoute('Specials');
 
     await press('New special');
@@ -87,7 +90,7 @@ describe('specials', () => {
   });
 
   test('an error about the days clears when a day is picked', async () => {
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     const special = await seed.addSpecial(business, { days: [1] });
     await openRoute('SpecialEditor', { specialId: special.id });
     await press('Monday', 'checkbox');
@@ -100,7 +103,7 @@ describe('specials', () => {
   });
 
   test('saving a special confirms it', async () => {
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     const special = await seed.addSpecial(business, { confirmedAt: new Date(Date.now() - 40 * DAY_MS) });
     await openRoute('SpecialEditor', { specialId: special.id });
 
@@ -111,7 +114,7 @@ describe('specials', () => {
   });
 
   test('going back with unsaved changes asks first and keeps them', async () => {
-    const { openRoute } = await seedOwnedBusiness();
+    const { openRoute } = await seedOwner();
     await openRoute('SpecialEditor');
     await fillField('Deal', '$1 oysters');
 
@@ -122,7 +125,7 @@ describe('specials', () => {
   });
 
   test('a business at its quota is told the limit instead of getting a form', async () => {
-    const { openRoute } = await seedOwnedBusiness({ itemCounts: { ...MAX_ITEM_COUNT } });
+    const { openRoute } = await seedOwner({ itemCounts: { ...MAX_ITEM_COUNT } });
 
     await openRoute('SpecialEditor');
 
@@ -133,7 +136,7 @@ describe('specials', () => {
 
 describe('events', () => {
   test('an event keeps its photo and its off-site location', async () => {
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     await openRoute('EventEditor');
 
     await fillEvent();
@@ -151,7 +154,7 @@ describe('events', () => {
   });
 
   test('a weekly event can be posted for 26 weeks and no more', async () => {
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     await openRoute('EventEditor');
 
     await fillEvent();
@@ -166,7 +169,7 @@ describe('events', () => {
   });
 
   test('changing following weeks leaves earlier ones alone', async () => {
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     const [, secondEvent] = await seedWeeklyEvents(business);
     await openRoute('EventEditor', { eventId: secondEvent.id });
 
@@ -183,7 +186,7 @@ describe('events', () => {
   });
 
   test('deleting this and following weeks leaves earlier ones', async () => {
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     const [firstEvent, secondEvent] = await seedWeeklyEvents(business);
     await openRoute('EventEditor', { eventId: secondEvent.id });
 
@@ -197,7 +200,7 @@ describe('events', () => {
 
 describe('a save that fails', () => {
   test('a refusal keeps what was typed, and a retry saves one event', async () => {
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     const businessRef = firestore.doc(`businesses/${business.id}`);
     await openRoute('EventEditor');
     await fillEvent();
@@ -213,7 +216,7 @@ describe('a save that fails', () => {
   });
 
   test('a retry after a dropped connection saves only the weeks last chosen', async () => {
-    const { business, openRoute } = await seedOwnedBusiness();
+    const { business, openRoute } = await seedOwner();
     const app = await openRoute('EventEditor');
     await fillEvent();
     await press('Repeats weekly', 'switch');
@@ -230,7 +233,7 @@ describe('a save that fails', () => {
   });
 
   test('offline, the form keeps its text and cannot be posted', async () => {
-    const { openRoute } = await seedOwnedBusiness();
+    const { openRoute } = await seedOwner();
     const app = await openRoute('SpecialEditor');
     await fillField('Deal', '$1 oysters');
 

@@ -1,14 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { addDays } from '../../functions/shared/cityTime';
 import { MAX_CLOSED_DATE_COUNT } from '../../functions/shared/limits';
-import { fillField, press } from '../support/interactions';
-import { renderAsOwner, waitForBusiness } from '../support/ownerScreens';
+import { fillField, press, waitForRemoval } from '../support/interactions';
+import { renderAsOwner, seedOwner, waitForBusiness } from '../support/ownerScreens';
 import { firestore, renderApp, seed } from '../support/renderApp';
-import { getDateAhead, getTimeAhead } from '../support/time';
+import { getDateAhead } from '../support/time';
 
+// The date of the app's clock under `renderAsOwner`.
 const TODAY = getDateAhead(1);
-const nowMs = getTimeAhead(1, '18:00');
 
 describe('dashboard', () => {
   test('switches between an owner’s businesses', async () => {
@@ -45,9 +45,7 @@ describe('dashboard', () => {
   });
 
   test('says that access ended, instead of showing the owner’s other business', async () => {
-    const city = await seed.addCity();
-    const owner = await seed.addUser(city);
-    const business = await seed.addBusiness(city, { owner });
+    const { city, owner, business } = await seedOwner();
     await renderApp({ city, user: owner, route: ['Dashboard'] });
     await screen.findByRole('heading', { name: business.name });
     await seed.addBusiness(city, { owner, name: 'Blue Heron Room' });
@@ -60,7 +58,7 @@ describe('dashboard', () => {
 
 describe('Closed today', () => {
   test('takes one tap, and can be undone', async () => {
-    const { business } = await renderAsOwner('Dashboard', { nowMs });
+    const { business } = await renderAsOwner('Dashboard');
 
     await press('Closed today', 'switch');
     await waitForBusiness(business, { closedDates: [TODAY] });
@@ -71,7 +69,7 @@ describe('Closed today', () => {
 
   test('works when past dates fill the list', async () => {
     const closedDates = Array.from({ length: MAX_CLOSED_DATE_COUNT }, (_, index) => addDays(TODAY, -1 - index));
-    const { business } = await renderAsOwner('Dashboard', { nowMs, fields: { closedDates } });
+    const { business } = await renderAsOwner('Dashboard', { fields: { closedDates } });
 
     await press('Closed today', 'switch');
 
@@ -122,7 +120,7 @@ describe('co-owners', () => {
     await press('Remove Night manager');
     await press('Remove co-owner');
 
-    await waitFor(() => expect(screen.queryByText('Night manager')).not.toBeOnTheScreen());
+    await waitForRemoval('Night manager');
     await waitForBusiness(business, { ownerIds: [owner.id] });
   });
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFakePasskeys } from '../../dev/fakes/fakePasskeys';
 import { createAuthenticator } from '../support/authenticator';
 import { fillField, press, waitForPersistedText, waitForRemoval } from '../support/interactions';
-import { auth, firestore, readDocument, renderApp, seed } from '../support/renderApp';
+import { auth, firestore, readDocument, renderApp, seed, waitForDocument } from '../support/renderApp';
 import { signInByEmail } from '../support/signIn';
 
 const GUEST_HEADING = 'Browsing as a guest';
@@ -28,7 +28,7 @@ async function openMemberProfile({ userFields, ...options } = {}) {
 }
 
 function waitForProfile(user, expectedFields) {
-  return waitFor(async () => expect(await readDocument(`users/${user.id}`)).toMatchObject(expectedFields));
+  return waitForDocument(`users/${user.id}`, expectedFields);
 }
 
 describe('settings', () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 import { waitForPendingWrites } from 'firebase/firestore';
+import { DAY_MS } from '../../functions/shared/durations';
 import { press, waitForPersistedText } from '../support/interactions';
 import { SCHEDULE_ROUTE, seedMember } from '../support/member';
 import { auth, firestore, seed } from '../support/renderApp';
@@ -47,7 +48,7 @@ describe('with 2 saved events persisted', () => {
   });
 
   test('a restart offline after 3 days shows both', async () => {
-    await app.restart({ ...OFFLINE_START, nowMs: getTimeAhead(4, '19:00') });
+    await app.restart({ ...OFFLINE_START, nowMs: app.dependencies.clock.getNowMs() + 3 * DAY_MS });
 
     await expectBothEvents();
     expect(screen.getByText('Updated 3 days ago')).toBeOnTheScreen();

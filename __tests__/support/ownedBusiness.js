@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { SAMPLE_PHOTO } from '../../dev/fakes/fakePhotoPicker';
+import { addOwnedBusiness } from '../../dev/fixtures/ownedBusiness';
 import { getPhotoPath } from '../../functions/shared/photoUrls';
 
 /** Seeds a business with one owner in the `setUpServer` result `server`, with helpers that act as that owner. */
 export async function seedOwnedBusiness(server, fields) {
-  const city = await server.seed.addCity();
-  const owner = await server.seed.addUser(city);
-  const business = await server.seed.addBusiness(city, { owner, ...fields });
+  const { city, owner, business } = await addOwnedBusiness(server.seed, fields);
   const callAsOwner = (name, data, user = owner) =>
     server.callFunction(name, { businessId: business.id, ...data }, { user });
 

@@ -1,16 +1,30 @@
-import { waitFor } from '@testing-library/react-native';
-import { readDocument, renderApp, seed } from './renderApp';
+import { addOwnedBusiness } from '../../dev/fixtures/ownedBusiness';
+import { renderApp, seed, waitForDocument } from './renderApp';
+import { getTimeAhead } from './time';
 
-/** Seeds a business with `fields`, and opens `routeName` for it as its owner. Other options go to `renderApp`. */
-export async function renderAsOwner(routeName, { fields, ...options } = {}) {
-  const city = await seed.addCity();
-  const owner = await seed.addUser(city);
-  const business = await seed.addBusiness(city, { owner, ...fields });
-  const app = await renderApp({ city, user: owner, route: [routeName, { businessId: business.id }], ...options });
-  return { app, city, owner, business };
+/**
+ * Seeds a city, an owner and their business. `openRoute(name, params, options)` then starts the app as
+ * that owner, tomorrow at 6 PM unless `options` (those of `renderApp`) say otherwise.
+ */
+export async function seedOwner(businessFields) {
+  const { city, owner, business } = await addOwnedBusiness(seed, businessFields);
+  const openRoute = (name, params, options) =>
+    renderApp({
+      city,
+      user: owner,
+      route: [name, { businessId: business.id, ...params }],
+      nowMs: getTimeAhead(1, '18:00'),
+      ...options,
+    });
+  return { city, owner, business, openRoute };
 }
 
-/** Waits until the stored `business` matches `expectedFields`. */
+/** `seedOwner(fields)` followed by `openRoute`, for a test that seeds nothing between them. */
+export async function renderAsOwner(routeName, { fields, ...options } = {}) {
+  const { openRoute, ...models } = await seedOwner(fields);
+  return { ...models, app: await openRoute(routeName, {}, options) };
+}
+
 export function waitForBusiness(business, expectedFields) {
-  return waitFor(async () => expect(await readDocument(`businesses/${business.id}`)).toMatchObject(expectedFields));
+  return waitForDocument(`businesses/${business.id}`, expectedFields);
 }

@@ -42,11 +42,17 @@ afterEach(stopApp);
 // The project in which the emulator runs the functions and their triggers.
 export const { auth, firestore, seed, findDocuments, readDocument } = connectBackend();
 
+/** Waits until the stored document matches `expectedFields`. */
+export function waitForDocument(documentPath, expectedFields) {
+  return waitFor(async () => expect(await readDocument(documentPath)).toMatchObject(expectedFields));
+}
+
 async function startApp(options) {
-  const { city, user, route, isOnline = true, isAdminBuild = false, pushToken, overrides, ...adapterOptions } = options;
+  const { city, user, route, nowMs, isOnline = true, isAdminBuild = false, pushToken, overrides } = options;
   const firebase = createEmulatorClient({ persistence: authPersistence, appName: 'test' });
   const dependencies = {
-    ...createFakeAdapters({ isOnline, ...adapterOptions }),
+    ...createFakeAdapters({ isOnline, location: options.location, notifications: options.notifications }),
+    ...(nowMs && { clock: { getNowMs: () => nowMs } }),
     config: { defaultCityId: city.id, isAdminBuild, webBaseUrl: getWebBaseUrl() },
     crashReporter: { captureError: jest.fn() },
     firebase,
@@ -86,8 +92,9 @@ async function startApp(options) {
 
 /**
  * Starts the whole app on a new device, against the emulators, and stops any earlier one.
- * Options: `city` (the default home city), `user` (signed in), `route` (`[name, params]`),
- * `preferences`, `isAdminBuild`, `overrides` (dependencies), and those of `createFakeAdapters`.
+ * Options: `city` (the default home city), `user` (signed in), `route` (`[name, params]`), `nowMs`
+ * (stops the app's clock at that time), `preferences`, `isAdminBuild`, `overrides` (dependencies),
+ * and `isOnline`, `location` and `notifications` as in `createFakeAdapters`.
  */
 export async function renderApp({ preferences, ...options }) {
   await stopApp();

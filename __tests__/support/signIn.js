@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, press } from './interactions';
-import { auth, findDocuments, firestore } from './renderApp';
+import { auth, findDocuments } from './renderApp';
 
 /** Resolves to the codes that the local SMTP server has received for `email`, oldest first. */
 export async function listMailedCodes(email) {
@@ -12,8 +12,6 @@ export async function listMailedCodes(email) {
 
 /** Asks for a code in the open sign-in sheet, and resolves to it once the sheet shows the code field. */
 export async function requestCode(email) {
-  // Every screen test calls from one IP address, so repeated runs would reach the rate limits.
-  await firestore.recursiveDelete(firestore.collection('rateLimits'));
   await fillField('E-mail address', email);
   await press('E-mail me a code');
   await screen.findByLabelText('Sign-in code');

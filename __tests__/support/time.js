@@ -7,8 +7,11 @@ export function parseCityTime(text) {
   return toInstantMs(...text.split(' '), TIMEZONE);
 }
 
+// Read once, so that a test file that runs past midnight keeps its dates.
+const TODAY = getCalendarDate(Date.now(), TIMEZONE);
+
 export function getDateAhead(dayCount) {
-  return addDays(getCalendarDate(Date.now(), TIMEZONE), dayCount);
+  return addDays(TODAY, dayCount);
 }
 
 /** The emulators run on the real clock, so a test that fixes the time of day uses a day in the near future. */

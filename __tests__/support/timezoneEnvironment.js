@@ -1,11 +1,11 @@
 const EmulatorEnvironment = require('./environment');
 
 /**
- * Adds the global `setDeviceTimezone(timezone)`. A test's `process.env` is a copy, so only code
- * outside its sandbox can change the timezone that Date uses.
+ * Adds the global `setDeviceTimezone(timezone)`, which lasts until the test ends. A test's
+ * `process.env` is a copy, so only code outside its sandbox can change the timezone that Date uses.
  */
 module.exports = class TimezoneEnvironment extends EmulatorEnvironment {
-  originalTimezone = process.env.TZ;
+  defaultTimezone = process.env.TZ;
 
   async setup() {
     await super.setup();
@@ -14,9 +14,7 @@ module.exports = class TimezoneEnvironment extends EmulatorEnvironment {
     };
   }
 
-  async teardown() {
-    if (this.originalTimezone === undefined) delete process.env.TZ;
-    else process.env.TZ = this.originalTimezone;
-    await super.teardown();
+  handleTestEvent({ name }) {
+    if (name === 'test_done') process.env.TZ = this.defaultTimezone;
   }
 };
