@@ -1,5 +1,3 @@
-import { OverlayProvider } from '@gluestack-ui/overlay';
-import { ToastProvider } from '@gluestack-ui/toast';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,6 +7,7 @@ import { ClockProvider } from './contexts/ClockContext';
 import { DependenciesContext } from './contexts/DependenciesContext';
 import QueryProvider from './contexts/QueryProvider';
 import { ThemeProvider } from './contexts/ThemeContext';
+import { ToastProvider } from './contexts/ToastContext';
 import useStoreHydration from './hooks/useStoreHydration';
 import RootNavigator from './navigation/RootNavigator';
 
@@ -25,11 +24,9 @@ export default function App({ dependencies }) {
               <ErrorBoundary crashReporter={dependencies.crashReporter}>
                 <ClockProvider>
                   <QueryProvider>
-                    <OverlayProvider>
-                      <ToastProvider>
-                        <RootNavigator />
-                      </ToastProvider>
-                    </OverlayProvider>
+                    <ToastProvider>
+                      <RootNavigator />
+                    </ToastProvider>
                   </QueryProvider>
                 </ClockProvider>
               </ErrorBoundary>

@@ -2,6 +2,7 @@ import useInAppNotifications from '../../hooks/useInAppNotifications';
 import { useNearbyLocationSync } from '../../hooks/useNearbyAlerts';
 import { useNotificationTaps, useOpenNotification } from '../../hooks/useNotificationTaps';
 import usePushRegistration from '../../hooks/usePushRegistration';
+import WindowOverlay from '../ui/WindowOverlay';
 import NotificationBanner from './NotificationBanner';
 
 /** Keeps this device reachable for alerts, and shows those that arrive while the app is open. */
@@ -18,8 +19,10 @@ export default function LiveAlerts() {
   }
 
   return (
-    notification && (
-      <NotificationBanner notification={notification} onOpen={handleOpen} onDismiss={dismissNotification} />
-    )
+    <WindowOverlay>
+      {notification && (
+        <NotificationBanner notification={notification} onOpen={handleOpen} onDismiss={dismissNotification} />
+      )}
+    </WindowOverlay>
   );
 }
