@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE, RADIUS, SCREEN_PADDING, TAB_BAR_HEIGHT } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import useTabBarInset from '../../hooks/useTabBarInset';
 import { playSelectionHaptic } from '../../utils/haptics';
 import AppText from './AppText';
@@ -11,6 +12,7 @@ import Touchable from './Touchable';
 /** The floating pill. `tabs` is `[{ key, label, icon, isSelected, onPress }]`. `centerAction` sits between them. */
 export default function TabBar({ tabs, centerAction }) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   const bottom = useTabBarInset() - TAB_BAR_HEIGHT;
   const middleIndex = tabs.length / 2;
 
@@ -36,6 +38,7 @@ export default function TabBar({ tabs, centerAction }) {
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={isNarrow && styles.narrowLabel}
         >
           {label}
         </AppText>
@@ -62,5 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     flexDirection: 'row',
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  tab: { flex: 1, paddingHorizontal: 2, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  narrowLabel: { fontSize: 11 },
 });
