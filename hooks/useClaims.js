@@ -74,7 +74,7 @@ export function useSubmitClaim({ isDirty }) {
   });
   const { isSuccess } = mutation;
 
-  useEditorExit({ isDirty: isDirty && !isSuccess, isSaved: false });
+  useEditorExit({ isDirty: isDirty && !isSuccess, isSaved: false, isUnconfirmed: mutation.isUnconfirmed });
   useEffect(() => {
     if (isSuccess) navigation.replace('ClaimStatus', { claimId });
   }, [isSuccess, navigation, claimId]);

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { getPhotoPath } from '../functions/shared/photoUrls';
 import { uploadPhoto } from '../services/photoService';
+import { isRefusal } from '../utils/errors';
 import useWrite from './useWrite';
 
 function excludeStatus(uploads, status) {
@@ -58,6 +59,8 @@ export default function usePhotoUploads({ businessId, purpose, listedPaths }) {
     unlistedUploads,
     activeUpload,
     hasUnsavedPhotos: excludeStatus(unlistedUploads, 'sent').length > 0,
+    isUnconfirmed:
+      Boolean(activeUpload) || uploads.some(({ status, error }) => status === 'failed' && !isRefusal(error)),
     addPhotos,
     retryFailed,
     discardFailed: () => setUploads((list) => excludeStatus(list, 'failed')),

@@ -22,6 +22,11 @@ export function isConnectionError(error) {
   );
 }
 
+/** Returns whether the server refused the write. After any other failure, a write that was sent can still apply. */
+export function isRefusal(error) {
+  return Boolean(error.details?.userMessage) || getErrorCode(error) === 'permission-denied';
+}
+
 /** Returns what to tell the user about `error`, or null when there is no error. */
 export function getErrorMessage(error) {
   if (!error) return null;

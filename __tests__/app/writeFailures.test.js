@@ -35,7 +35,7 @@ jest.mock('../../hooks/useToast', () => () => () => {});
 
 const business = buildBusiness();
 
-// Each hook returns `{ send, error, isPending }`. A second `send` is the user's retry.
+// Each hook returns `{ send, error, isPending }`, and a form's also `isUnconfirmed`. A second `send` is the user's retry.
 
 function useDirectToggle() {
   const { toggle, error, isOn } = useBlockToggle(business);
@@ -59,15 +59,17 @@ function useUpload() {
     send: upload ? queue.retryFailed : () => queue.addPhotos([{ uri: 'photo.jpg', base64: 'bytes' }]),
     error: upload?.error,
     isPending: Boolean(queue.activeUpload),
+    isUnconfirmed: queue.isUnconfirmed,
   };
 }
 
-const WRITE_KINDS = [
-  ['a direct toggle', useDirectToggle],
+const FORM_WRITE_KINDS = [
   ['a direct form', useDirectForm],
   ['a callable', useCallable],
   ['an upload', useUpload],
 ];
+
+const WRITE_KINDS = [['a direct toggle', useDirectToggle], ...FORM_WRITE_KINDS];
 
 const FAILURES = [
   ['a lost connection', () => Promise.reject({ code: 'unavailable' }), /Check your connection/],
@@ -123,4 +125,37 @@ describe.each(WRITE_KINDS)('%s', (kind, useWriteKind) => {
       expect(mockSendRequest).toHaveBeenCalledTimes(2);
     });
   });
+});
+
+describe.each(FORM_WRITE_KINDS)('the outcome of %s', (kind, useWriteKind) => {
+  test('is unconfirmed after a timeout', async () => {
+    mockSendRequest.mockReset().mockReturnValue(new Promise(() => {}));
+    const result = renderWrite(useWriteKind);
+
+    await sendAndSettle(result);
+
+    expect(result.current.isUnconfirmed).toBe(true);
+  });
+
+  test('is known after a refusal', async () => {
+    mockSendRequest.mockReset().mockRejectedValue({ code: 'permission-denied' });
+    const result = renderWrite(useWriteKind);
+
+    await sendAndSettle(result);
+
+    expect(result.current.isUnconfirmed).toBe(false);
+  });
+});
+
+test('a timed-out write stays unconfirmed when its retry is refused', async () => {
+  mockSendRequest
+    .mockReset()
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockRejectedValue({ code: 'permission-denied' });
+  const result = renderWrite(useDirectForm);
+
+  await sendAndSettle(result);
+  await sendAndSettle(result);
+
+  expect(result.current.isUnconfirmed).toBe(true);
 });

@@ -44,7 +44,7 @@ export default function ImHereForm({ business, city, popups, onDirtyChange }) {
 
   useEffect(() => locateUser(), [locateUser]);
   useEffect(() => onDirtyChange(hasTypedText), [onDirtyChange, hasTypedText]);
-  useEditorExit({ isDirty: hasTypedText, isSaved: saveMutation.isSuccess });
+  useEditorExit({ isDirty: hasTypedText, isSaved: saveMutation.isSuccess, isUnconfirmed: saveMutation.isUnconfirmed });
 
   return (
     <>

@@ -18,7 +18,11 @@ export default function ItemEditorFrame({
 }) {
   const { title, business, collectionName, item } = editor;
   const deleteMutation = useDeleteItems(editor);
-  useEditorExit({ isDirty: form.isDirty, isSaved: saveMutation.isSuccess || deleteMutation.isSuccess });
+  useEditorExit({
+    isDirty: form.isDirty,
+    isSaved: saveMutation.isSuccess || deleteMutation.isSuccess,
+    isUnconfirmed: saveMutation.isUnconfirmed || deleteMutation.isUnconfirmed,
+  });
 
   const footer = (
     <FormFooter

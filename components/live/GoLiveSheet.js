@@ -62,7 +62,7 @@ export default function GoLiveSheet({ business, children }) {
     defaultValues: { message: '', durationMinutes: GO_LIVE.defaultDurationMinutes },
   });
   const isDirty = Boolean(form.formState.dirtyFields.message);
-  useEditorExit({ isDirty, isSaved: goLive.isSuccess || endLive.isSuccess });
+  useEditorExit({ isDirty, isSaved: goLive.isSuccess || endLive.isSuccess, isUnconfirmed: goLive.isUnconfirmed });
 
   const { isLive } = status;
   const restriction = findRestriction(business, status, nowMs, () =>

@@ -16,7 +16,7 @@ import EditorPreview from './EditorPreview';
 export default function BusinessEditorFrame({ title, business, draftFields, form, mutation, children }) {
   const nowMs = useNowMs();
   const { errors, isDirty } = useFormState({ control: form.control });
-  useEditorExit({ isDirty, isSaved: mutation.isSuccess });
+  useEditorExit({ isDirty, isSaved: mutation.isSuccess, isUnconfirmed: mutation.isUnconfirmed });
   const draft = { ...business, ...draftFields };
 
   const footer = (

@@ -18,7 +18,7 @@ export default function MenuLinkForm({ business }) {
     resolver: zodResolver(menuLinkSchema),
     defaultValues: { url: savedLink ?? '' },
   });
-  useEditorExit({ isDirty: formState.isDirty, isSaved: mutation.isSuccess });
+  useEditorExit({ isDirty: formState.isDirty, isSaved: mutation.isSuccess, isUnconfirmed: mutation.isUnconfirmed });
 
   return (
     <Sheet title="Menu PDF" subtitle="People open it from your page." isDirty={formState.isDirty}>

@@ -16,7 +16,7 @@ export default function PhotoListEditor({ business, purpose, children }) {
   const details = PHOTO_LIST_DETAILS[purpose];
   const photoList = usePhotoList(business, purpose);
   const uploadQueue = usePhotoUploads({ businessId: business.id, purpose, listedPaths: photoList.paths });
-  useEditorExit({ isDirty: uploadQueue.hasUnsavedPhotos, isSaved: false });
+  useEditorExit({ isDirty: uploadQueue.hasUnsavedPhotos, isSaved: false, isUnconfirmed: uploadQueue.isUnconfirmed });
 
   const counter = (
     <AppText variant="detail" color="textMuted">

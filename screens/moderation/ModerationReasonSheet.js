@@ -20,7 +20,7 @@ export default function ModerationReasonSheet({ route }) {
   });
   const mutation = useModeratorAction(action, target);
   const suggestionOptions = suggestions.map((suggestion) => ({ value: suggestion, label: suggestion }));
-  useEditorExit({ isDirty: formState.isDirty, isSaved: mutation.isSuccess });
+  useEditorExit({ isDirty: formState.isDirty, isSaved: mutation.isSuccess, isUnconfirmed: mutation.isUnconfirmed });
 
   return (
     <Sheet title={title} subtitle={target.targetSummary} isDirty={formState.isDirty}>

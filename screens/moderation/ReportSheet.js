@@ -20,7 +20,7 @@ export default function ReportSheet({ route }) {
   });
   const mutation = useSubmitReport(target, { onSuccess: () => showToast('Thanks. A moderator will take a look.') });
   const isDirty = Boolean(formState.dirtyFields.details);
-  useEditorExit({ isDirty, isSaved: mutation.isSuccess });
+  useEditorExit({ isDirty, isSaved: mutation.isSuccess, isUnconfirmed: mutation.isUnconfirmed });
 
   return (
     <Sheet

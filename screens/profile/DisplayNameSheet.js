@@ -15,7 +15,11 @@ export default function DisplayNameSheet() {
     defaultValues: { displayName: useProfile().data?.displayName ?? '' },
   });
   const saveName = handleSubmit((changes) => updateProfile.mutate(changes));
-  useEditorExit({ isDirty: formState.isDirty, isSaved: updateProfile.isSuccess });
+  useEditorExit({
+    isDirty: formState.isDirty,
+    isSaved: updateProfile.isSuccess,
+    isUnconfirmed: updateProfile.isUnconfirmed,
+  });
 
   return (
     <Sheet title="Your name" subtitle="Only co-owners and moderators see it." isDirty={formState.isDirty}>
