@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../functions/shared/durations';
-import { formatDuration, formatTimeRange, joinDetails } from '../functions/shared/formatting';
+import { formatTimeRange, joinDetails } from '../functions/shared/formatting';
 
 // iOS keeps an app's 64 soonest local notifications and discards the rest.
 export const MAX_SCHEDULED_REMINDER_COUNT = 64;
@@ -25,8 +25,9 @@ function buildReminder(savedEvent, leadMinutes) {
   const atMs = getReminderTimeMs(savedEvent, leadMinutes);
   return {
     id: `${id}:${atMs}`,
-    title: `${title} starts in ${formatDuration(leadMinutes)}`,
-    body: joinDetails(businessName, formatTimeRange(savedEvent, timezone)),
+    // The event can change while the app is closed, so the text does not promise that it starts.
+    title: `Reminder: ${title}`,
+    body: joinDetails(businessName, `Planned for ${formatTimeRange(savedEvent, timezone)}`, 'Tap for the latest'),
     data: { eventId, businessId },
     atMs,
   };
