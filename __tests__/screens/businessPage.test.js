@@ -132,6 +132,17 @@ describe('the event page', () => {
     expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
   });
 
+  test('says that the business is closed on the event’s date, and offers neither Save nor a reminder', async () => {
+    const closedBusiness = await seed.addBusiness(city, { closedDates: [getDateAhead(1)] });
+    const event = await seed.addEvent(closedBusiness, { startMs: TONIGHT_MS });
+
+    await renderApp({ city, nowMs: NOW_MS, route: ['Event', { eventId: event.id }] });
+
+    expect(await screen.findByText('This place is closed that day')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
+    expect(screen.queryByText('Remind me')).not.toBeOnTheScreen();
+  });
+
   test('opens offline from the member’s schedule', async () => {
     const user = await seed.addUser(city);
     const event = await seed.addEvent(business, { startMs: TONIGHT_MS + 30 * DAY_MS, cover: 10 });

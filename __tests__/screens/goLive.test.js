@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { getServiceDate } from '../../functions/shared/cityTime';
 import { HOUR_MS } from '../../functions/shared/durations';
 import { buildLiveNotification } from '../../functions/shared/liveNotification';
@@ -56,6 +57,18 @@ describe('the Go Live sheet', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Patio is open');
   });
 
+  test('warns on closing that a request without an answer may still go through', async () => {
+    const { app } = await openSheet();
+    await fillField('Message', 'Patio is open');
+    await app.setConnected(false);
+    await press('Go');
+    await screen.findByText(/Check your connection/);
+
+    await press('Close');
+
+    expect(await screen.findByText(/may still go through/)).toBeOnTheScreen();
+  });
+
   test('says when alerts can next go out', async () => {
     await openSheet({ stats: { lastAlertAt: new Date(Date.now() - HOUR_MS) } });
 
@@ -75,6 +88,15 @@ describe('the Go Live sheet', () => {
 
     await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('ImHere'));
   });
+
+  test('tells a truck that is closed today to reopen, and offers no stop', async () => {
+    const closedDates = [getServiceDate(Date.now(), TIMEZONE)];
+
+    await openSheet({ businessFields: { category: 'food_truck', closedDates } });
+
+    expect(await screen.findByText('You’re closed today')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'I’m here' })).not.toBeOnTheScreen();
+  });
 });
 
 describe('with the app open', () => {
@@ -88,6 +110,16 @@ describe('with the app open', () => {
     act(() => app.dependencies.pushGateway.deliver(buildLiveNotification(business)));
 
     expect(screen.queryByText('The Copper Pelican is live')).not.toBeOnTheScreen();
+  });
+
+  test('the banner is in the window overlay, above any sheet', async () => {
+    const { app, business } = await startMemberApp();
+
+    act(() => app.dependencies.pushGateway.deliver(buildLiveNotification(business)));
+
+    await screen.findByText('The Copper Pelican is live');
+    const overlays = screen.UNSAFE_getAllByType(FullWindowOverlay);
+    expect(overlays.flatMap((overlay) => within(overlay).queryAllByText('The Copper Pelican is live'))).toHaveLength(1);
   });
 
   test('pressing the banner opens the business', async () => {

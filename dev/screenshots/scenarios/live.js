@@ -37,10 +37,13 @@ export async function captureGoLive({ open, seed, firestore, nowMs }) {
   await app.waitForText('That’s all for today');
   await app.capture('live-limit');
 
-  await seed.addBusiness(city, { owner, name: 'Roux on Wheels', category: 'food_truck' });
+  const truck = await seed.addBusiness(city, { owner, name: 'Roux on Wheels', category: 'food_truck' });
   await app.press('Roux on Wheels');
   await app.waitForText('Where are you set up?');
   await app.capture('live-truck');
+  await firestore.doc(`businesses/${truck.id}`).update({ closedDates: [getServiceDate(nowMs, city.timezone)] });
+  await app.waitForText('You’re closed today');
+  await app.capture('live-truck-closed');
 
   await app.press('Close');
   await app.navigate('Dashboard', { businessId: business.id });
@@ -61,6 +64,9 @@ export async function captureGoLiveError({ open, seed }) {
   await app.press(/^Go$/);
   await app.waitForText('Check your connection');
   await app.capture('live-sheet-error');
+  await app.press(/^Close$/);
+  await app.waitForText('may still go through');
+  await app.capture('live-unconfirmed');
 }
 
 export async function captureLiveBanner({ open, seed, firestore, nowMs }) {

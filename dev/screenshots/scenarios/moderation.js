@@ -101,16 +101,24 @@ export async function captureModeration(context) {
   }
 }
 
-/** The demo city's queues are not empty, so this page's listeners query a status that no document has. */
-function replaceQueriedStatus(route) {
-  const postData = route.request().postData();
-  return route.continue({ postData: postData?.replace(/%22(pending|open)%22/g, '%22none%22') });
+/** The demo city's queues and log are not empty, so this page's listeners get queries that match nothing. */
+function replaceQueries(route) {
+  const postData = route
+    .request()
+    .postData()
+    ?.replace(/%22(pending|open)%22/g, '%22none%22')
+    .replace(/(moderationLog%22.*?)createdAt/, '$1missingField');
+  return route.continue({ postData });
+}
+
+function fulfillWithNothingHidden(route) {
+  return route.fulfill({ json: { result: { businesses: [], isTruncated: false } } });
 }
 
 export async function captureEmptyQueues({ open, seed }) {
   const moderator = await seed.addUser(await seed.addCity(), { role: 'moderator' });
   const { capture, navigate, page, press, waitForText } = await open({ user: moderator });
-  await page.route(/google\.firestore/, replaceQueriedStatus);
+  await page.route(/google\.firestore/, replaceQueries);
 
   await navigate('Moderation');
   await waitForText('No claims waiting');
@@ -118,6 +126,9 @@ export async function captureEmptyQueues({ open, seed }) {
   await press(/^Reports/, 'radio');
   await waitForText('No open reports');
   await capture('moderation-reports-empty');
+  await press('Log', 'radio');
+  await waitForText('Nothing logged yet');
+  await capture('moderation-log-empty');
 
   await page.route('**/readModerationData', () => {});
   await press('Hidden', 'radio');
@@ -125,4 +136,8 @@ export async function captureEmptyQueues({ open, seed }) {
   await page.route('**/readModerationData', (route) => route.abort());
   await waitForText('Try again');
   await capture('moderation-error');
+  await page.route('**/readModerationData', fulfillWithNothingHidden);
+  await press('Try again');
+  await waitForText('Nothing is hidden');
+  await capture('moderation-hidden-empty');
 }
