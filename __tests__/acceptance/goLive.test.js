@@ -1,15 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getServiceDate } from '../../functions/shared/cityTime';
+import { addOwnedBusiness } from '../../dev/fixtures/ownedBusiness';
 import { HOUR_MS } from '../../functions/shared/durations';
 import { fillField, pickDateTime, press } from '../support/interactions';
 import { callAsUser } from '../support/otherClient';
-import { findDocuments, readDocument, renderApp, seed } from '../support/renderApp';
-import { TIMEZONE } from '../support/time';
+import { findDocuments, readDocument, renderApp, seed, waitForDocument } from '../support/renderApp';
+import { getDateAhead, getTimeAhead } from '../support/time';
 
 async function seedFollowedBar() {
-  const city = await seed.addCity();
-  const [owner, member] = await Promise.all([seed.addUser(city), seed.addUser(city)]);
-  const business = await seed.addBusiness(city, { owner });
+  const { city, owner, business } = await addOwnedBusiness(seed);
+  const member = await seed.addUser(city);
   await seed.addFollow(member, business);
   return { city, owner, member, business };
 }
@@ -17,8 +16,20 @@ async function seedFollowedBar() {
 /** Starts the member's app with notifications permitted, and resolves once its token is registered. */
 async function startMemberApp({ city, member }, options) {
   const app = await renderApp({ city, user: member, notifications: { permission: 'granted' }, ...options });
-  await waitFor(async () => expect((await readDocument(`users/${member.id}`)).pushToken).toBe(app.pushToken));
+  await waitForDocument(`users/${member.id}`, { pushToken: app.pushToken });
   return app;
+}
+
+/** The app's clock is at 4 PM, because the editor refuses a special that has ended. */
+async function postSpecialForToday({ city, owner, business }) {
+  const route = ['SpecialEditor', { businessId: business.id }];
+  await renderApp({ city, user: owner, route, nowMs: getTimeAhead(0, '16:00') });
+  await fillField('Deal', '$1 oysters');
+  await press('One time', 'radio');
+  await pickDateTime('Start time', '17:00');
+  await pickDateTime('End time', '19:00');
+  await press('Post special');
+  await screen.findByText('Special posted');
 }
 
 async function goLiveThroughSheet(tabLabel, submitLabel) {
@@ -41,27 +52,28 @@ function waitForDelivery(business, broadcastCount) {
   );
 }
 
+/** Counts only `member`, since a nearby member from a concurrent test can be alerted too. */
+async function countAlertRecords(business, member) {
+  const pages = await findDocuments('alertPages', { businessId: business.id });
+  return pages.filter(({ userIds }) => userIds.includes(member.id)).length;
+}
+
 /** Resolves when the owner is live for an hour and the follower's one notification is in the outbox. */
 async function startFirstBroadcast() {
-  const world = await seedFollowedBar();
-  const { pushToken } = await startMemberApp(world);
-  await renderApp({ city: world.city, user: world.owner });
+  const fixture = await seedFollowedBar();
+  const { pushToken } = await startMemberApp(fixture);
+  await renderApp({ city: fixture.city, user: fixture.owner });
   await goLiveThroughSheet('Go Live', 'Go');
   await waitForNotifications(pushToken, 1);
-  return { ...world, pushToken };
+  return { ...fixture, pushToken };
 }
 
 test('acceptance 2: the owner posts a special and goes live, and the follower gets one notification and a live pin', async () => {
-  const world = await seedFollowedBar();
-  const { city, owner, member, business } = world;
-  const { pushToken } = await startMemberApp(world);
-  await renderApp({ city, user: owner, route: ['SpecialEditor', { businessId: business.id }] });
-  await fillField('Deal', '$1 oysters');
-  await press('One time', 'radio');
-  await pickDateTime('Start time', '17:00');
-  await pickDateTime('End time', '19:00');
-  await press('Post special');
-  await screen.findByText('Special posted');
+  const fixture = await seedFollowedBar();
+  const { city, owner, member, business } = fixture;
+  const { pushToken } = await startMemberApp(fixture);
+  await postSpecialForToday(fixture);
+  await renderApp({ city, user: owner });
 
   await goLiveThroughSheet('Go Live', 'Go');
 
@@ -72,11 +84,10 @@ test('acceptance 2: the owner posts a special and goes live, and the follower ge
 });
 
 test('acceptance 2: outside the special’s hours, the pin lights up on the follower’s open map', async () => {
-  const world = await seedFollowedBar();
-  const { owner, business } = world;
-  const laterDate = getServiceDate(Date.now() + 48 * HOUR_MS, TIMEZONE);
-  await seed.addSpecial(business, { kind: 'one_time', days: [], date: laterDate, start: '17:00', end: '19:00' });
-  const { pushToken } = await startMemberApp(world);
+  const fixture = await seedFollowedBar();
+  const { owner, business } = fixture;
+  await seed.addSpecial(business, { kind: 'one_time', days: [], date: getDateAhead(2), start: '17:00', end: '19:00' });
+  const { pushToken } = await startMemberApp(fixture);
   await screen.findByText('Nothing on here yet — try another time or filter');
 
   await callAsUser(owner, 'goLive', { businessId: business.id, requestId: 'first', message: '', durationMinutes: 60 });
@@ -97,7 +108,7 @@ test('acceptance 3: going live again while live extends liveUntil and sends no s
 });
 
 test('acceptance 3: going live again after ending sends no second notification', async () => {
-  const { business, pushToken } = await startFirstBroadcast();
+  const { member, business, pushToken } = await startFirstBroadcast();
   await press('Manage your broadcast');
   await press('End');
 
@@ -105,6 +116,6 @@ test('acceptance 3: going live again after ending sends no second notification',
 
   await waitForDelivery(business, 2);
   expect((await readDocument(`businesses/${business.id}`)).liveUntilMs).toBeGreaterThan(Date.now());
-  expect(await findDocuments('alertPages', { businessId: business.id })).toHaveLength(1);
+  expect(await countAlertRecords(business, member)).toBe(1);
   expect(await findDocuments('devOutbox', { token: pushToken })).toHaveLength(1);
 });

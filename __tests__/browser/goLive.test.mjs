@@ -3,15 +3,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { connectAdmin } from '../../dev/emulators/admin.js';
+import { addOwnedBusiness } from '../../dev/fixtures/ownedBusiness.js';
 import { createSeeder } from '../../dev/fixtures/seeder.js';
 import { launchBrowser } from '../../dev/screenshots/browser.js';
 import { openPreview } from '../../dev/screenshots/previewPage.js';
 
 test('a guest’s open map shows a Go Live from another browser context', async (context) => {
   const seed = createSeeder(connectAdmin());
-  const city = await seed.addCity();
-  const owner = await seed.addUser(city);
-  await seed.addBusiness(city, { owner });
+  const { city, owner } = await addOwnedBusiness(seed);
   const browser = await launchBrowser();
   context.after(() => Promise.all([browser.close(), seed.removeCities()]));
   const preferences = { homeCityId: city.id };

@@ -1,19 +1,17 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { getServiceDate } from '../../functions/shared/cityTime';
+import { addOwnedBusiness } from '../../dev/fixtures/ownedBusiness';
 import { HOUR_MS } from '../../functions/shared/durations';
 import { buildLiveNotification } from '../../functions/shared/liveNotification';
 import { navigationRef } from '../../navigation/navigationRef';
 import { fillField, press } from '../support/interactions';
 import { firestore, readDocument, renderApp, seed } from '../support/renderApp';
-import { TIMEZONE } from '../support/time';
+import { getDateAhead, getTimeAhead } from '../support/time';
 
-async function openSheet({ businessFields, stats } = {}) {
-  const city = await seed.addCity();
-  const owner = await seed.addUser(city);
-  const business = await seed.addBusiness(city, { owner, ...businessFields });
+async function openSheet({ businessFields, stats, nowMs } = {}) {
+  const { city, owner, business } = await addOwnedBusiness(seed, businessFields);
   if (stats) await seed.addDocument('businessStats', { id: business.id, ...stats });
-  const app = await renderApp({ city, user: owner });
+  const app = await renderApp({ city, user: owner, nowMs });
   await press('Go Live');
   return { app, business };
 }
@@ -70,13 +68,13 @@ describe('the Go Live sheet', () => {
   });
 
   test('says when alerts can next go out', async () => {
-    await openSheet({ stats: { lastAlertAt: new Date(Date.now() - HOUR_MS) } });
+    await openSheet({ stats: { lastAlertAt: new Date(getTimeAhead(1, '12:00')) }, nowMs: getTimeAhead(1, '13:00') });
 
-    expect(await screen.findByText(/^Alerts can go out again at/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Alerts can go out again at 6 PM/)).toBeOnTheScreen();
   });
 
   test('explains the daily limit once it is reached', async () => {
-    await openSheet({ stats: { goLiveDate: getServiceDate(Date.now(), TIMEZONE), goLiveCount: 3 } });
+    await openSheet({ stats: { goLiveDate: getDateAhead(1), goLiveCount: 3 }, nowMs: getTimeAhead(1, '18:00') });
 
     expect(await screen.findByText('That’s all for today')).toBeOnTheScreen();
   });
@@ -90,9 +88,9 @@ describe('the Go Live sheet', () => {
   });
 
   test('tells a truck that is closed today to reopen, and offers no stop', async () => {
-    const closedDates = [getServiceDate(Date.now(), TIMEZONE)];
+    const businessFields = { category: 'food_truck', closedDates: [getDateAhead(1)] };
 
-    await openSheet({ businessFields: { category: 'food_truck', closedDates } });
+    await openSheet({ businessFields, nowMs: getTimeAhead(1, '18:00') });
 
     expect(await screen.findByText('You’re closed today')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'I’m here' })).not.toBeOnTheScreen();
