@@ -19,7 +19,7 @@ import {
 } from '../../functions/shared/limits';
 import { expectAllowed, expectDenied, setUpRules } from '../support/rules';
 
-const { world, seed, getClient } = setUpRules();
+const { fixture, seed, getClient } = setUpRules();
 
 const PERIOD = { day: 5, open: '17:00', close: '02:00' };
 
@@ -27,7 +27,7 @@ function readBusiness(user, business) {
   return getDoc(doc(getClient(user), 'businesses', business.id));
 }
 
-function updateBusiness(user, changes, business = world.business) {
+function updateBusiness(user, changes, business = fixture.business) {
   return updateDoc(doc(getClient(user), 'businesses', business.id), { updatedAt: serverTimestamp(), ...changes });
 }
 
@@ -35,26 +35,26 @@ describe('cities', () => {
   test('a guest can read them', () => expectAllowed(getDocs(collection(getClient(), 'cities'))));
 
   test('a moderator cannot write one', () =>
-    expectDenied(updateDoc(doc(getClient(world.moderator), 'cities', world.city.id), { name: 'Mobile' })));
+    expectDenied(updateDoc(doc(getClient(fixture.moderator), 'cities', fixture.city.id), { name: 'Mobile' })));
 });
 
 describe('map entries', () => {
   test('a guest can read them', () => expectAllowed(getDocs(collection(getClient(), 'mapEntries'))));
 
   test('an owner cannot write that of their business', () =>
-    expectDenied(updateDoc(doc(getClient(world.owner), 'mapEntries', world.business.id), { rows: '[]' })));
+    expectDenied(updateDoc(doc(getClient(fixture.owner), 'mapEntries', fixture.business.id), { rows: '[]' })));
 });
 
 describe('reading a business', () => {
-  const addHiddenBusiness = () => seed.addBusiness(world.city, { owner: world.owner, hidden: true });
+  const addHiddenBusiness = () => seed.addBusiness(fixture.city, { owner: fixture.owner, hidden: true });
 
-  test('a guest can read a visible one', () => expectAllowed(readBusiness(undefined, world.business)));
+  test('a guest can read a visible one', () => expectAllowed(readBusiness(undefined, fixture.business)));
 
   test('a member cannot read a hidden one', async () =>
-    expectDenied(readBusiness(world.member, await addHiddenBusiness())));
+    expectDenied(readBusiness(fixture.member, await addHiddenBusiness())));
 
   test.each(['owner', 'moderator'])('the %s can read a hidden one', async (role) =>
-    expectAllowed(readBusiness(world[role], await addHiddenBusiness())),
+    expectAllowed(readBusiness(fixture[role], await addHiddenBusiness())),
   );
 
   test('a guest can list visible ones', () =>
@@ -64,18 +64,18 @@ describe('reading a business', () => {
 });
 
 describe('writing a business', () => {
-  test('its owner can update it', () => expectAllowed(updateBusiness(world.owner, { name: 'The Brass Pelican' })));
+  test('its owner can update it', () => expectAllowed(updateBusiness(fixture.owner, { name: 'The Brass Pelican' })));
 
   test.each(['guest', 'member', 'otherOwner', 'moderator'])('the %s cannot update it', (role) =>
-    expectDenied(updateBusiness(world[role], { name: 'Taken' })),
+    expectDenied(updateBusiness(fixture[role], { name: 'Taken' })),
   );
 
   test('its owner cannot delete it', () =>
-    expectDenied(deleteDoc(doc(getClient(world.owner), 'businesses', world.business.id))));
+    expectDenied(deleteDoc(doc(getClient(fixture.owner), 'businesses', fixture.business.id))));
 
   test('a member cannot create one', () =>
     expectDenied(
-      setDoc(doc(getClient(world.member), 'businesses', 'new'), { name: 'New', ownerIds: [world.member.id] }),
+      setDoc(doc(getClient(fixture.member), 'businesses', 'new'), { name: 'New', ownerIds: [fixture.member.id] }),
     ));
 
   test.each([
@@ -96,7 +96,7 @@ describe('writing a business', () => {
     ['cityId', 'elsewhere'],
     ['updatedAt', new Date(0)],
     ['isFeatured', true],
-  ])('its owner cannot set %s', (field, value) => expectDenied(updateBusiness(world.owner, { [field]: value })));
+  ])('its owner cannot set %s', (field, value) => expectDenied(updateBusiness(fixture.owner, { [field]: value })));
 
   describe.each([
     ['name', '🦞'.repeat(MAX_TEXT_LENGTH.businessName), '🦞'.repeat(MAX_TEXT_LENGTH.businessName + 1)],
@@ -122,22 +122,22 @@ describe('writing a business', () => {
     ['closedDates', ['2028-02-29', '2027-02-28'], ['2027-02-29']],
     ['closedDates', ['2099-12-31'], ['9999-12-31']],
   ])('%s, case %#', (field, validValue, invalidValue) => {
-    test('accepts the valid value', () => expectAllowed(updateBusiness(world.owner, { [field]: validValue })));
-    test('refuses the invalid value', () => expectDenied(updateBusiness(world.owner, { [field]: invalidValue })));
+    test('accepts the valid value', () => expectAllowed(updateBusiness(fixture.owner, { [field]: validValue })));
+    test('refuses the invalid value', () => expectDenied(updateBusiness(fixture.owner, { [field]: invalidValue })));
   });
 
   test.each(BUSINESS_CATEGORIES)('an owner can rename a %s', async (category) => {
-    const business = await seed.addBusiness(world.city, { owner: world.owner, category });
-    await expectAllowed(updateBusiness(world.owner, { name: 'Renamed' }, business));
+    const business = await seed.addBusiness(fixture.city, { owner: fixture.owner, category });
+    await expectAllowed(updateBusiness(fixture.owner, { name: 'Renamed' }, business));
   });
 });
 
 describe('business statistics', () => {
-  const getStatsRef = (user) => doc(getClient(user), 'businessStats', world.business.id);
+  const getStatsRef = (user) => doc(getClient(user), 'businessStats', fixture.business.id);
 
-  test('the owner can read them', () => expectAllowed(getDoc(getStatsRef(world.owner))));
+  test('the owner can read them', () => expectAllowed(getDoc(getStatsRef(fixture.owner))));
 
-  test('another owner cannot read them', () => expectDenied(getDoc(getStatsRef(world.otherOwner))));
+  test('another owner cannot read them', () => expectDenied(getDoc(getStatsRef(fixture.otherOwner))));
 
-  test('the owner cannot write them', () => expectDenied(setDoc(getStatsRef(world.owner), { goLiveCount: 0 })));
+  test('the owner cannot write them', () => expectDenied(setDoc(getStatsRef(fixture.owner), { goLiveCount: 0 })));
 });

@@ -24,12 +24,12 @@ import {
 } from '../../functions/shared/limits';
 import { expectAllowed, expectDenied, setUpRules } from '../support/rules';
 
-const { world, seed, getClient } = setUpRules();
+const { fixture, seed, getClient } = setUpRules();
 
 const BUILDERS = { specials: buildSpecialDocument, events: buildEventDocument, popups: buildPopupDocument };
 const START_MS = Date.now() + DAY_MS;
 
-function buildClientItem(collectionName, fields, business = world.business) {
+function buildClientItem(collectionName, fields, business = fixture.business) {
   const serverTimes = {
     createdAt: serverTimestamp(),
     ...(collectionName === 'specials' && { confirmedAt: serverTimestamp() }),
@@ -54,72 +54,76 @@ describe.each(ITEM_COLLECTIONS)('%s', (collectionName) => {
   const textField = collectionName === 'popups' ? 'label' : 'title';
 
   async function seedItem(user, fields) {
-    const item = await seed.addDocument(collectionName, BUILDERS[collectionName](world.business, fields));
+    const item = await seed.addDocument(collectionName, BUILDERS[collectionName](fixture.business, fields));
     return doc(getClient(user), collectionName, item.id);
   }
 
   function listItems(user, ...constraints) {
     return getDocs(
-      query(collection(getClient(user), collectionName), where('businessId', '==', world.business.id), ...constraints),
+      query(
+        collection(getClient(user), collectionName),
+        where('businessId', '==', fixture.business.id),
+        ...constraints,
+      ),
     );
   }
 
   test('a guest can read a visible item', async () => expectAllowed(getDoc(await seedItem())));
 
   test('a member cannot read a hidden item', async () =>
-    expectDenied(getDoc(await seedItem(world.member, { hidden: true }))));
+    expectDenied(getDoc(await seedItem(fixture.member, { hidden: true }))));
 
   test('a guest can list visible items', () => expectAllowed(listItems(undefined, where('hidden', '==', false))));
 
-  test.each(['owner', 'moderator'])('the %s can list hidden items', (role) => expectAllowed(listItems(world[role])));
+  test.each(['owner', 'moderator'])('the %s can list hidden items', (role) => expectAllowed(listItems(fixture[role])));
 
-  test('another owner cannot list hidden items', () => expectDenied(listItems(world.otherOwner)));
+  test('another owner cannot list hidden items', () => expectDenied(listItems(fixture.otherOwner)));
 
-  test('the owner can create an item', () => expectAllowed(createItem(world.owner, collectionName)));
+  test('the owner can create an item', () => expectAllowed(createItem(fixture.owner, collectionName)));
 
   test('the owner can update an item', async () =>
-    expectAllowed(updateDoc(await seedItem(world.owner), { [textField]: 'New' })));
+    expectAllowed(updateDoc(await seedItem(fixture.owner), { [textField]: 'New' })));
 
-  test('the owner can delete an item', async () => expectAllowed(deleteDoc(await seedItem(world.owner))));
+  test('the owner can delete an item', async () => expectAllowed(deleteDoc(await seedItem(fixture.owner))));
 
   test('the owner can repeat a create', async () =>
-    expectAllowed(setDoc(await seedItem(world.owner), buildClientItem(collectionName))));
+    expectAllowed(setDoc(await seedItem(fixture.owner), buildClientItem(collectionName))));
 
   describe.each(['guest', 'otherOwner', 'moderator'])('the %s', (role) => {
-    test('cannot create an item', () => expectDenied(createItem(world[role], collectionName)));
+    test('cannot create an item', () => expectDenied(createItem(fixture[role], collectionName)));
     test('cannot update an item', async () =>
-      expectDenied(updateDoc(await seedItem(world[role]), { [textField]: 'New' })));
-    test('cannot delete an item', async () => expectDenied(deleteDoc(await seedItem(world[role]))));
+      expectDenied(updateDoc(await seedItem(fixture[role]), { [textField]: 'New' })));
+    test('cannot delete an item', async () => expectDenied(deleteDoc(await seedItem(fixture[role]))));
   });
 
   test('the owner cannot move an item, even to their own other business', async () => {
-    const secondBusiness = await seed.addBusiness(world.city, { owner: world.owner });
-    await expectDenied(updateDoc(await seedItem(world.owner), { businessId: secondBusiness.id }));
+    const secondBusiness = await seed.addBusiness(fixture.city, { owner: fixture.owner });
+    await expectDenied(updateDoc(await seedItem(fixture.owner), { businessId: secondBusiness.id }));
   });
 
   test('another owner cannot take an item over', async () =>
-    expectDenied(updateDoc(await seedItem(world.otherOwner), { businessId: world.otherBusiness.id })));
+    expectDenied(updateDoc(await seedItem(fixture.otherOwner), { businessId: fixture.otherBusiness.id })));
 
   test('the owner cannot unhide an item', async () =>
-    expectDenied(updateDoc(await seedItem(world.owner, { hidden: true }), { hidden: false })));
+    expectDenied(updateDoc(await seedItem(fixture.owner, { hidden: true }), { hidden: false })));
 
   test('the owner cannot create a hidden item', () =>
-    expectDenied(createItem(world.owner, collectionName, { hidden: true })));
+    expectDenied(createItem(fixture.owner, collectionName, { hidden: true })));
 
   test('the owner cannot add an unknown field', () =>
-    expectDenied(createItem(world.owner, collectionName, { isFeatured: true })));
+    expectDenied(createItem(fixture.owner, collectionName, { isFeatured: true })));
 
   test('the owner of a hidden business cannot create an item', async () => {
-    const business = await seed.addBusiness(world.city, { owner: world.owner, hidden: true });
-    await expectDenied(createItem(world.owner, collectionName, {}, business));
+    const business = await seed.addBusiness(fixture.city, { owner: fixture.owner, hidden: true });
+    await expectDenied(createItem(fixture.owner, collectionName, {}, business));
   });
 
   async function createItemAtCount(count) {
-    const business = await seed.addBusiness(world.city, {
-      owner: world.owner,
+    const business = await seed.addBusiness(fixture.city, {
+      owner: fixture.owner,
       itemCounts: { [collectionName]: count },
     });
-    return createItem(world.owner, collectionName, {}, business);
+    return createItem(fixture.owner, collectionName, {}, business);
   }
 
   test('the last item within the quota is accepted', () =>
@@ -172,18 +176,18 @@ describe.each([
     { startMs: Date.now() + (MAX_POPUP_DAYS_AHEAD + 2) * DAY_MS },
   ],
 ])('%s: %s', (collectionName, subject, validFields, invalidFields) => {
-  test('accepts the valid value', () => expectAllowed(createItem(world.owner, collectionName, validFields)));
-  test('refuses the invalid value', () => expectDenied(createItem(world.owner, collectionName, invalidFields)));
+  test('accepts the valid value', () => expectAllowed(createItem(fixture.owner, collectionName, validFields)));
+  test('refuses the invalid value', () => expectDenied(createItem(fixture.owner, collectionName, invalidFields)));
 });
 
 test.each(EVENT_TYPES)('an event can have the type %s', (type) =>
-  expectAllowed(createItem(world.owner, 'events', { type })),
+  expectAllowed(createItem(fixture.owner, 'events', { type })),
 );
 
-test('an event cannot have an unknown type', () => expectDenied(createItem(world.owner, 'events', { type: 'rave' })));
+test('an event cannot have an unknown type', () => expectDenied(createItem(fixture.owner, 'events', { type: 'rave' })));
 
 test('the longest weekly series fits in one batch', () => {
-  const client = getClient(world.owner);
+  const client = getClient(fixture.owner);
   const batch = writeBatch(client);
   for (let week = 0; week < MAX_SERIES_WEEKS; week += 1) {
     batch.set(

@@ -15,27 +15,27 @@ import { MAX_TEXT_LENGTH } from '../../functions/shared/limits';
 import { buildSavedEventCopy } from '../../functions/shared/savedEvents';
 import { expectAllowed, expectDenied, setUpRules } from '../support/rules';
 
-const { world, seed, getClient } = setUpRules();
+const { fixture, seed, getClient } = setUpRules();
 
 describe('users', () => {
   const location = { lat: 29.958, lng: -90.065, geohash: '9vrfq3bcde', updatedAt: serverTimestamp() };
-  const getProfileRef = (reader, user = world.member) => doc(getClient(reader), 'users', user.id);
+  const getProfileRef = (reader, user = fixture.member) => doc(getClient(reader), 'users', user.id);
 
   async function updateOwnProfile(changes, storedFields) {
-    const user = await seed.addUser(world.city, storedFields);
+    const user = await seed.addUser(fixture.city, storedFields);
     return updateDoc(getProfileRef(user, user), changes);
   }
 
-  test('a member can read their profile', () => expectAllowed(getDoc(getProfileRef(world.member))));
+  test('a member can read their profile', () => expectAllowed(getDoc(getProfileRef(fixture.member))));
 
   test.each(['guest', 'owner', 'moderator'])('the %s cannot read it', (role) =>
-    expectDenied(getDoc(getProfileRef(world[role]))),
+    expectDenied(getDoc(getProfileRef(fixture[role]))),
   );
 
   test('a moderator cannot update it', () =>
-    expectDenied(updateDoc(getProfileRef(world.moderator), { notifyLive: false })));
+    expectDenied(updateDoc(getProfileRef(fixture.moderator), { notifyLive: false })));
 
-  test('a member cannot delete it', () => expectDenied(deleteDoc(getProfileRef(world.member))));
+  test('a member cannot delete it', () => expectDenied(deleteDoc(getProfileRef(fixture.member))));
 
   test('a signed-in user cannot create a profile', () => {
     const user = { id: 'no-profile' };
@@ -73,16 +73,16 @@ describe('users', () => {
 });
 
 async function buildSavedEventFields() {
-  const event = await seed.addEvent(world.business);
-  return { eventId: event.id, ...buildSavedEventCopy(event, world.business) };
+  const event = await seed.addEvent(fixture.business);
+  return { eventId: event.id, ...buildSavedEventCopy(event, fixture.business) };
 }
 
 describe.each([
-  ['follows', 'businessId', async () => ({ businessId: world.business.id, isMuted: false })],
-  ['blocks', 'businessId', async () => ({ businessId: world.business.id, businessName: world.business.name })],
+  ['follows', 'businessId', async () => ({ businessId: fixture.business.id, isMuted: false })],
+  ['blocks', 'businessId', async () => ({ businessId: fixture.business.id, businessName: fixture.business.name })],
   ['savedEvents', 'eventId', buildSavedEventFields],
 ])('%s', (collectionName, targetField, buildFields) => {
-  async function buildDocument(user = world.member) {
+  async function buildDocument(user = fixture.member) {
     const data = { userId: user.id, createdAt: serverTimestamp(), ...(await buildFields()) };
     const id = getMemberDocumentId(user.id, data[targetField]);
     return { data, getRef: (writer) => doc(getClient(writer), collectionName, id) };
@@ -90,23 +90,23 @@ describe.each([
 
   async function createDocument() {
     const document = await buildDocument();
-    await setDoc(document.getRef(world.member), document.data);
+    await setDoc(document.getRef(fixture.member), document.data);
     return document;
   }
 
   const listDocuments = (reader) =>
-    getDocs(query(collection(getClient(reader), collectionName), where('userId', '==', world.member.id)));
+    getDocs(query(collection(getClient(reader), collectionName), where('userId', '==', fixture.member.id)));
 
   test('a member can create their own', () => expectAllowed(createDocument()));
 
   test('a member can repeat the create', async () => {
     const { data, getRef } = await createDocument();
-    await expectAllowed(setDoc(getRef(world.member), data));
+    await expectAllowed(setDoc(getRef(fixture.member), data));
   });
 
   test('another user cannot create it', async () => {
     const { data, getRef } = await buildDocument();
-    await expectDenied(setDoc(getRef(world.owner), data));
+    await expectDenied(setDoc(getRef(fixture.owner), data));
   });
 
   test('a deleted account cannot create one', async () => {
@@ -117,27 +117,27 @@ describe.each([
 
   test('the ID must match the fields', async () => {
     const { data } = await buildDocument();
-    await expectDenied(setDoc(doc(getClient(world.member), collectionName, `${world.member.id}_other`), data));
+    await expectDenied(setDoc(doc(getClient(fixture.member), collectionName, `${fixture.member.id}_other`), data));
   });
 
   test('an unknown field is refused', async () => {
     const { data, getRef } = await buildDocument();
-    await expectDenied(setDoc(getRef(world.member), { ...data, note: 'padding' }));
+    await expectDenied(setDoc(getRef(fixture.member), { ...data, note: 'padding' }));
   });
 
-  test('a member can list their own', () => expectAllowed(listDocuments(world.member)));
+  test('a member can list their own', () => expectAllowed(listDocuments(fixture.member)));
 
-  test('another user cannot list them', () => expectDenied(listDocuments(world.owner)));
+  test('another user cannot list them', () => expectDenied(listDocuments(fixture.owner)));
 
   test('a member can delete their own', async () =>
-    expectAllowed(deleteDoc((await createDocument()).getRef(world.member))));
+    expectAllowed(deleteDoc((await createDocument()).getRef(fixture.member))));
 
   test('another user cannot delete it', async () =>
-    expectDenied(deleteDoc((await createDocument()).getRef(world.owner))));
+    expectDenied(deleteDoc((await createDocument()).getRef(fixture.owner))));
 
   test('a member can look up their own missing one', async () =>
-    expectAllowed(getDoc((await buildDocument()).getRef(world.member))));
+    expectAllowed(getDoc((await buildDocument()).getRef(fixture.member))));
 
   test('another user cannot learn that it is missing', async () =>
-    expectDenied(getDoc((await buildDocument()).getRef(world.owner))));
+    expectDenied(getDoc((await buildDocument()).getRef(fixture.owner))));
 });

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { PASSKEY_RP_ID } from '../../dev/settings';
+import { syncMapEntry } from '../../functions/src/map/mapEntrySync';
 import { createAuthenticator } from '../support/authenticator';
 import { createImage } from '../support/images';
 import { setUpLiveServer } from '../support/liveServer';
 
 const server = setUpLiveServer();
-const { auth, callFunction, deliverTriggers, findDocuments, firestore, goLive, readDocument, seed, world } = server;
+const { auth, callFunction, deliverTriggers, findDocuments, firestore, goLive, readDocument, seed, fixture } = server;
 
 const MAX_ATTEMPT_COUNT = 30;
 
@@ -19,14 +20,14 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  const { lat, lng, geohash } = world.business;
-  moderator = await seed.addUser(world.city, { role: 'moderator' });
-  member = await seed.addUser(world.city, {
+  const { lat, lng, geohash } = fixture.business;
+  moderator = await seed.addUser(fixture.city, { role: 'moderator' });
+  member = await seed.addUser(fixture.city, {
     displayName: randomUUID(),
     role: 'moderator',
     pushToken: randomUUID(),
     notifyNearby: true,
-    lastLocation: { lat, lng, geohash, updatedAt: new Date(world.startMs) },
+    lastLocation: { lat, lng, geohash, updatedAt: new Date(fixture.startMs) },
   });
   member.phone = `+1 ${Date.now()}`;
 });
@@ -43,14 +44,14 @@ async function submitClaim(business) {
 }
 
 async function addApprovedClaim() {
-  const business = await seed.addBusiness(world.city);
+  const business = await seed.addBusiness(fixture.city);
   const claimId = await submitClaim(business);
   await callFunction('decideClaim', { claimId, status: 'approved' }, { user: moderator });
   return { business, claimId };
 }
 
 function addCoOwnedBusiness() {
-  return seed.addBusiness(world.city, { ownerIds: [member.id, world.owner.id], claimed: true });
+  return seed.addBusiness(fixture.city, { ownerIds: [member.id, fixture.owner.id], claimed: true });
 }
 
 async function postContent(business) {
@@ -66,7 +67,7 @@ function moderate(user, business, action) {
 }
 
 async function submitReport() {
-  const { id } = world.business;
+  const { id } = fixture.business;
   const report = { businessId: id, targetType: 'business', targetId: id, reason: 'spam', details: '' };
   const reportId = randomUUID();
   await callAsMember('submitReport', { reportId, ...report });
@@ -80,7 +81,7 @@ async function addRecordsOfEveryFeature() {
   await callAsMember('finishPasskeyRegistration', { challengeId, credential, platform: 'ios' });
   await callAsMember('startPasskeyRegistration');
 
-  const otherBusiness = await seed.addBusiness(world.city);
+  const otherBusiness = await seed.addBusiness(fixture.city);
   await seed.addFollow(member, otherBusiness);
   await seed.addSavedEvent(member, await seed.addEvent(otherBusiness), otherBusiness);
   await seed.addDocument('blocks', { userId: member.id, businessId: otherBusiness.id });
@@ -97,6 +98,12 @@ async function addRecordsOfEveryFeature() {
     targetType: 'owner',
     targetId: member.id,
   });
+}
+
+/** Does the work of `syncMapEntryOfBusiness`, since no trigger fires in this project. */
+async function syncMapEntries() {
+  const businesses = await findDocuments('businesses', { cityId: fixture.city.id });
+  await Promise.all(businesses.map(({ id }) => syncMapEntry(server.dependencies, id)));
 }
 
 /** Scans every document's ID and fields, and resolves to the collections in which `member` appears. */
@@ -137,6 +144,7 @@ test('no document names the user afterwards', async () => {
     'businesses',
     'claims',
     'follows',
+    'mapEntries',
     'moderationLog',
     'nearbyAlertCounts',
     'passkeyChallenges',
@@ -149,6 +157,7 @@ test('no document names the user afterwards', async () => {
   ]);
 
   await callAsMember('deleteAccount');
+  await syncMapEntries();
 
   expect(await listCollectionsNamingMember()).toEqual([]);
   expect(await hasAuthUser()).toBe(false);
@@ -163,6 +172,7 @@ test('a deletion that is interrupted at each step completes on retry', async () 
     interruptionCount += 1;
     expect(await hasAuthUser()).toBe(true);
   }
+  await syncMapEntries();
 
   expect(interruptionCount).toBeGreaterThan(10);
   expect(await listCollectionsNamingMember()).toEqual([]);
@@ -197,7 +207,7 @@ test('a co-owned business keeps its content', async () => {
 
   expect(await readDocument(`businesses/${business.id}`)).toMatchObject({
     claimed: true,
-    ownerIds: [world.owner.id],
+    ownerIds: [fixture.owner.id],
     photoUrls: [expect.any(String)],
     liveMessage: 'Patio is open',
   });
@@ -205,7 +215,7 @@ test('a co-owned business keeps its content', async () => {
 });
 
 test('a pending claim is deleted', async () => {
-  const claimId = await submitClaim(await seed.addBusiness(world.city));
+  const claimId = await submitClaim(await seed.addBusiness(fixture.city));
 
   await callAsMember('deleteAccount');
 
@@ -223,15 +233,15 @@ test('a decided claim and a report stay without their author', async () => {
 });
 
 test('another member’s follow and alert record are kept', async () => {
-  const follower = await seed.addUser(world.city, { pushToken: randomUUID() });
-  await seed.addFollow(follower, world.business);
-  await seed.addFollow(member, world.business);
+  const follower = await seed.addUser(fixture.city, { pushToken: randomUUID() });
+  await seed.addFollow(follower, fixture.business);
+  await seed.addFollow(member, fixture.business);
   await goLive();
   await deliverTriggers();
 
   await callAsMember('deleteAccount');
 
-  const filter = { businessId: world.business.id };
+  const filter = { businessId: fixture.business.id };
   expect(await findDocuments('follows', filter)).toMatchObject([{ userId: follower.id }]);
   expect((await findDocuments('alertPages', filter))[0].userIds).toContain(follower.id);
 });

@@ -4,16 +4,16 @@ import { HOUR_MS, MINUTE_MS } from '../../functions/shared/durations';
 import { setUpLiveServer } from '../support/liveServer';
 import { getTimeAhead } from '../support/time';
 
-const { world, seed, dependencies, readDocument, goLive, endLive } = setUpLiveServer();
+const { fixture, seed, dependencies, readDocument, goLive, endLive } = setUpLiveServer();
 
-const readBusiness = () => readDocument(`businesses/${world.business.id}`);
-const readStats = () => readDocument(`businessStats/${world.business.id}`);
+const readBusiness = () => readDocument(`businesses/${fixture.business.id}`);
+const readStats = () => readDocument(`businessStats/${fixture.business.id}`);
 
 async function readRemainingMinutes() {
   return Math.round(((await readBusiness()).liveUntilMs - dependencies.clock.getNowMs()) / MINUTE_MS);
 }
 
-async function useAllOfToday() {
+async function exhaustDailyLimit() {
   for (let useCount = 0; useCount < 3; useCount += 1) await goLive();
 }
 
@@ -38,7 +38,7 @@ test('an extension without a message keeps the current one', async () => {
   expect((await readBusiness()).liveMessage).toBe('Half-price wings');
 });
 
-test('a repeated request ID uses up nothing', async () => {
+test('a repeated request ID counts once', async () => {
   await goLive({ requestId: 'same' });
   await goLive({ requestId: 'same' });
   expect([await readRemainingMinutes(), (await readStats()).goLiveCount]).toEqual([60, 1]);
@@ -50,20 +50,20 @@ test('recent messages are distinct and newest first', async () => {
 });
 
 test('the fourth use of a service day is refused, even after midnight', async () => {
-  await useAllOfToday();
+  await exhaustDailyLimit();
   dependencies.clock.setNowMs(getTimeAhead(2, '03:55'));
   await expect(goLive()).rejects.toMatchObject({ code: 'resource-exhausted' });
 });
 
 test('the uses reset at 04:00', async () => {
-  await useAllOfToday();
+  await exhaustDailyLimit();
   dependencies.clock.setNowMs(getTimeAhead(2, '04:00'));
   await goLive();
   expect((await readStats()).goLiveCount).toBe(1);
 });
 
 test('ending early refunds nothing', async () => {
-  await useAllOfToday();
+  await exhaustDailyLimit();
   await endLive();
   await expect(goLive()).rejects.toMatchObject({ code: 'resource-exhausted' });
 });
@@ -75,31 +75,31 @@ test.each([
 ])('refuses %s', (subject, input) => expect(goLive(input)).rejects.toMatchObject({ code: 'invalid-argument' }));
 
 test('refuses a member who is not an owner', async () => {
-  await expect(goLive({ user: await seed.addUser(world.city) })).rejects.toMatchObject({ code: 'permission-denied' });
+  await expect(goLive({ user: await seed.addUser(fixture.city) })).rejects.toMatchObject({ code: 'permission-denied' });
 });
 
 test('refuses a hidden business', async () => {
-  const business = await seed.addBusiness(world.city, { owner: world.owner, hidden: true });
+  const business = await seed.addBusiness(fixture.city, { owner: fixture.owner, hidden: true });
   await expect(goLive({ business })).rejects.toMatchObject({ code: 'failed-precondition' });
 });
 
 test('refuses a truck whose popup has not started', async () => {
-  const business = await seed.addBusiness(world.city, { owner: world.owner, category: 'food_truck' });
-  await seed.addPopup(business, { startMs: world.startMs + HOUR_MS });
+  const business = await seed.addBusiness(fixture.city, { owner: fixture.owner, category: 'food_truck' });
+  await seed.addPopup(business, { startMs: fixture.startMs + HOUR_MS });
   await expect(goLive({ business })).rejects.toMatchObject({ code: 'failed-precondition' });
 });
 
 test('refuses a truck whose popup is on a closed date', async () => {
-  const closedDates = [getServiceDate(world.startMs, world.city.timezone)];
-  const business = await seed.addBusiness(world.city, { owner: world.owner, category: 'food_truck', closedDates });
-  await seed.addPopup(business, { startMs: world.startMs - HOUR_MS, endMs: world.startMs + HOUR_MS });
+  const closedDates = [getServiceDate(fixture.startMs, fixture.city.timezone)];
+  const business = await seed.addBusiness(fixture.city, { owner: fixture.owner, category: 'food_truck', closedDates });
+  await seed.addPopup(business, { startMs: fixture.startMs - HOUR_MS, endMs: fixture.startMs + HOUR_MS });
   await expect(goLive({ business })).rejects.toThrow('marked as closed');
 });
 
 test('an ended broadcast is over on a phone whose clock is behind', async () => {
   await goLive();
   await endLive();
-  expect(isBusinessLive(await readBusiness(), world.startMs - MINUTE_MS)).toBe(false);
+  expect(isBusinessLive(await readBusiness(), fixture.startMs - MINUTE_MS)).toBe(false);
 });
 
 test('a broadcast that follows an ended one is live', async () => {
@@ -116,5 +116,5 @@ test('endLive sets liveUntil to now', async () => {
 });
 
 test('endLive refuses a member who is not an owner', async () => {
-  await expect(endLive(await seed.addUser(world.city))).rejects.toMatchObject({ code: 'permission-denied' });
+  await expect(endLive(await seed.addUser(fixture.city))).rejects.toMatchObject({ code: 'permission-denied' });
 });

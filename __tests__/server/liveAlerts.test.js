@@ -4,7 +4,7 @@ import { geohashForLocation } from 'geofire-common';
 import { HOUR_MS } from '../../functions/shared/durations';
 import { setUpLiveServer } from '../support/liveServer';
 
-const { world, seed, firestore, dependencies, callFunction, readDocument, goLive, endLive, deliverTriggers } =
+const { fixture, seed, firestore, dependencies, callFunction, readDocument, goLive, endLive, deliverTriggers } =
   setUpLiveServer();
 
 afterEach(() => jest.restoreAllMocks());
@@ -14,23 +14,23 @@ function listAlerts(user) {
 }
 
 async function addFollower(userFields, followFields) {
-  const user = await seed.addUser(world.city, { pushToken: randomUUID(), ...userFields });
-  await seed.addFollow(user, world.business, followFields);
+  const user = await seed.addUser(fixture.city, { pushToken: randomUUID(), ...userFields });
+  await seed.addFollow(user, fixture.business, followFields);
   return user;
 }
 
 function buildNearbyFields({ lat = 29.961, lng = -90.001, ageMs = 0 } = {}) {
   return {
     notifyNearby: true,
-    lastLocation: { lat, lng, geohash: geohashForLocation([lat, lng]), updatedAt: new Date(world.startMs - ageMs) },
+    lastLocation: { lat, lng, geohash: geohashForLocation([lat, lng]), updatedAt: new Date(fixture.startMs - ageMs) },
   };
 }
 
 function addNearbyMember(location) {
-  return seed.addUser(world.city, { pushToken: randomUUID(), ...buildNearbyFields(location) });
+  return seed.addUser(fixture.city, { pushToken: randomUUID(), ...buildNearbyFields(location) });
 }
 
-async function broadcast(business = world.business) {
+async function broadcast(business = fixture.business) {
   await goLive({ business });
   await deliverTriggers({ business });
 }
@@ -40,14 +40,14 @@ describe('followers', () => {
     const follower = await addFollower();
     await broadcast();
     expect(listAlerts(follower)).toMatchObject([
-      { title: 'The Copper Pelican is live', body: 'Patio is open', data: { businessId: world.business.id } },
+      { title: 'The Copper Pelican is live', body: 'Patio is open', data: { businessId: fixture.business.id } },
     ]);
   });
 
   test.each([
     ['notifyLive is off', () => addFollower({ notifyLive: false })],
     ['they muted the business, even nearby', () => addFollower(buildNearbyFields(), { isMuted: true })],
-    ['they own the business', () => seed.addFollow(world.owner, world.business).then(() => world.owner)],
+    ['they own the business', () => seed.addFollow(fixture.owner, fixture.business).then(() => fixture.owner)],
   ])('get nothing when %s', async (subject, addUser) => {
     const user = await addUser();
     await broadcast();
@@ -67,7 +67,7 @@ describe('followers', () => {
   ])('after a second broadcast %d hours later have %d alerts', async (hours, expectedCount) => {
     const follower = await addFollower();
     await broadcast();
-    dependencies.clock.setNowMs(world.startMs + hours * HOUR_MS);
+    dependencies.clock.setNowMs(fixture.startMs + hours * HOUR_MS);
     await broadcast();
     expect(listAlerts(follower)).toHaveLength(expectedCount);
   });
@@ -136,7 +136,7 @@ describe('nearby members', () => {
 
   test('get nothing from a business that they blocked', async () => {
     const member = await addNearbyMember();
-    await seed.addDocument('blocks', { userId: member.id, businessId: world.business.id });
+    await seed.addDocument('blocks', { userId: member.id, businessId: fixture.business.id });
     await broadcast();
     expect(listAlerts(member)).toEqual([]);
   });
@@ -144,14 +144,14 @@ describe('nearby members', () => {
   test('get at most 3 alerts in a service day', async () => {
     const member = await addNearbyMember({ lat: 29.9 });
     for (let index = 0; index < 4; index += 1)
-      await broadcast(await seed.addBusiness(world.city, { owner: world.owner, lat: 29.9, lng: -90.001 }));
+      await broadcast(await seed.addBusiness(fixture.city, { owner: fixture.owner, lat: 29.9, lng: -90.001 }));
     expect(listAlerts(member)).toHaveLength(3);
   });
 
   test('are measured from a truck’s active popup', async () => {
     const member = await addNearbyMember({ lat: 30.02 });
-    const truck = await seed.addBusiness(world.city, { owner: world.owner, category: 'food_truck' });
-    await seed.addPopup(truck, { startMs: world.startMs, lat: 30.021, lng: -90.001 });
+    const truck = await seed.addBusiness(fixture.city, { owner: fixture.owner, category: 'food_truck' });
+    await seed.addPopup(truck, { startMs: fixture.startMs, lat: 30.021, lng: -90.001 });
     await broadcast(truck);
     expect(listAlerts(member)).toMatchObject([{ title: 'The Copper Pelican is live near you' }]);
   });
@@ -167,15 +167,15 @@ describe('push tokens', () => {
   });
 
   test('a deleted account cannot register one', async () => {
-    await firestore.doc(`users/${world.owner.id}`).delete();
-    await expect(callFunction('registerPushToken', { token: 'token' }, { user: world.owner })).rejects.toMatchObject({
+    await firestore.doc(`users/${fixture.owner.id}`).delete();
+    await expect(callFunction('registerPushToken', { token: 'token' }, { user: fixture.owner })).rejects.toMatchObject({
       code: 'unauthenticated',
     });
   });
 
   test('unregistering removes the token', async () => {
-    await callFunction('unregisterPushToken', {}, { user: world.owner });
-    expect((await readDocument(`users/${world.owner.id}`)).pushToken).toBeNull();
+    await callFunction('unregisterPushToken', {}, { user: fixture.owner });
+    expect((await readDocument(`users/${fixture.owner.id}`)).pushToken).toBeNull();
   });
 });
 

@@ -2,21 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { setUpServer } from './server';
 import { getTimeAhead } from './time';
 
-/** `setUpServer` with a claimed bar in `world` and the clock at 6 PM tomorrow, before each test. */
+/** `setUpServer` with a claimed bar in `fixture` and the clock at 6 PM tomorrow, before each test. */
 export function setUpLiveServer() {
   const server = setUpServer();
   const { seed, firestore, functions, dependencies, callFunction } = server;
-  const world = {};
+  const fixture = {};
 
   beforeEach(async () => {
-    world.startMs = getTimeAhead(1, '18:00');
-    dependencies.clock.setNowMs(world.startMs);
-    world.city = await seed.addCity();
-    world.owner = await seed.addUser(world.city, { pushToken: randomUUID() });
-    world.business = await seed.addBusiness(world.city, { owner: world.owner, lat: 29.96, lng: -90.001 });
+    fixture.startMs = getTimeAhead(1, '18:00');
+    dependencies.clock.setNowMs(fixture.startMs);
+    fixture.city = await seed.addCity();
+    fixture.owner = await seed.addUser(fixture.city, { pushToken: randomUUID() });
+    fixture.business = await seed.addBusiness(fixture.city, { owner: fixture.owner, lat: 29.96, lng: -90.001 });
   });
 
-  function goLive({ business = world.business, user = world.owner, ...input } = {}) {
+  function goLive({ business = fixture.business, user = fixture.owner, ...input } = {}) {
     return callFunction(
       'goLive',
       { businessId: business.id, requestId: randomUUID(), message: 'Patio is open', durationMinutes: 60, ...input },
@@ -24,12 +24,12 @@ export function setUpLiveServer() {
     );
   }
 
-  function endLive(user = world.owner) {
-    return callFunction('endLive', { businessId: world.business.id }, { user });
+  function endLive(user = fixture.owner) {
+    return callFunction('endLive', { businessId: fixture.business.id }, { user });
   }
 
   /** Delivers the trigger of every broadcast of `business`, `deliveryCount` times at once. */
-  async function deliverTriggers({ business = world.business, deliveryCount = 1 } = {}) {
+  async function deliverTriggers({ business = fixture.business, deliveryCount = 1 } = {}) {
     const broadcasts = await firestore.collection('broadcasts').where('businessId', '==', business.id).get();
     await Promise.all(
       Array(deliveryCount)
@@ -39,5 +39,5 @@ export function setUpLiveServer() {
     );
   }
 
-  return { ...server, world, goLive, endLive, deliverTriggers };
+  return { ...server, fixture, goLive, endLive, deliverTriggers };
 }

@@ -5,13 +5,13 @@ import { LOOPBACK_HOST, PORTS } from '../../dev/settings';
 import { connectBackend, createProjectId } from './backend';
 
 /**
- * Loads firestore.rules into a project that only this test file uses. Before each test, `world`
+ * Loads firestore.rules into a project that only this test file uses. Before each test, `fixture`
  * gets a city, a business, its owner, another business's owner, a member and a moderator.
  */
 export function setUpRules() {
   const projectId = createProjectId();
   const { seed, firestore } = connectBackend(projectId);
-  const world = {};
+  const fixture = {};
   const clients = new Map();
   let environment;
 
@@ -23,15 +23,15 @@ export function setUpRules() {
       firestore: { rules, host: LOOPBACK_HOST, port: PORTS.firestore },
     });
     const city = await seed.addCity();
-    [world.owner, world.otherOwner, world.member, world.moderator] = await Promise.all(
+    [fixture.owner, fixture.otherOwner, fixture.member, fixture.moderator] = await Promise.all(
       ['member', 'member', 'member', 'moderator'].map((role) => seed.addUser(city, { role })),
     );
-    world.otherBusiness = await seed.addBusiness(city, { owner: world.otherOwner });
+    fixture.otherBusiness = await seed.addBusiness(city, { owner: fixture.otherOwner });
   });
 
   beforeEach(async () => {
-    world.city = await seed.addCity();
-    world.business = await seed.addBusiness(world.city, { owner: world.owner });
+    fixture.city = await seed.addCity();
+    fixture.business = await seed.addBusiness(fixture.city, { owner: fixture.owner });
   });
 
   afterAll(() => environment.cleanup());
@@ -47,7 +47,7 @@ export function setUpRules() {
     return clients.get(user?.id);
   }
 
-  return { world, seed, firestore, getClient };
+  return { fixture, seed, firestore, getClient };
 }
 
 export const expectAllowed = assertSucceeds;
