@@ -1,27 +1,12 @@
-import { buildBusinessDocument } from '../../functions/shared/businesses';
 import { HOUR_MS } from '../../functions/shared/durations';
 import { buildFollowingRows } from '../../utils/followingRows';
-import { TIMEZONE, parseCityTime } from '../support/time';
+import { buildBusiness, buildEvent, buildSpecial, parseFridayTime } from '../support/mapModels';
 
-const NOW_MS = parseCityTime('2027-01-15 18:35');
-const HAPPY_HOUR = {
-  id: 'special',
-  deal: '$1 oysters',
-  kind: 'happy_hour',
-  days: [5, 6],
-  start: '16:00',
-  end: '19:00',
-};
+const NOW_MS = parseFridayTime('18:35');
+const HAPPY_HOUR = buildSpecial();
 
-function buildFollow(name, { specials = [], events = [], ...fields } = {}) {
-  const location = { category: 'bar', neighborhood: 'Marigny', timezone: TIMEZONE, lat: 29.96, lng: -90.06 };
-  const upcomingItems = { specials, events, popups: [] };
-  return { id: name, business: buildBusinessDocument({ name, ...location, upcomingItems, ...fields }, NOW_MS) };
-}
-
-function buildEvent(startTime) {
-  const startMs = parseCityTime(startTime);
-  return { id: 'event', title: 'Trivia', type: 'trivia', cover: 0, lat: null, startMs, endMs: startMs + HOUR_MS };
+function buildFollow(name, fields) {
+  return { id: name, business: buildBusiness({ name, ...fields }) };
 }
 
 function getOnlyFollowRow(follow) {
@@ -31,8 +16,8 @@ function getOnlyFollowRow(follow) {
 test('live businesses come first, then the others by what is on next', () => {
   const follows = [
     buildFollow('Idle'),
-    buildFollow('Sunday', { events: [buildEvent('2027-01-17 20:00')] }),
-    buildFollow('Tonight at 9', { events: [buildEvent('2027-01-15 21:00')] }),
+    buildFollow('Sunday', { events: [buildEvent('2027-01-17 20:00', '2027-01-17 21:00')] }),
+    buildFollow('Tonight at 9', { events: [buildEvent('21:00', '22:00')] }),
     buildFollow('Happy hour', { specials: [HAPPY_HOUR] }),
     buildFollow('Live', { liveUntilMs: NOW_MS + HOUR_MS }),
   ];
