@@ -1,18 +1,16 @@
-import { fileURLToPath } from 'node:url';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { readAddressFile } from '../../functions/src/adapters/addressFiles.js';
 import { createSmtpMailer } from '../../functions/src/adapters/smtpMailer.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
+import { ADDRESS_DIRECTORY } from '../demo/generatedFiles.js';
 import { retryUnknownCommitErrors } from '../emulators/commitRetry.js';
 import { retryAbortedTransactions } from '../emulators/transactionRetry.js';
 import { createFakePushSender } from '../fakePush.js';
 import { LOOPBACK_HOST, PORTS, getServerConfig } from '../settings.js';
 import { createDevLoginFunctions } from './devLogins.js';
 import { createDevOutboxFunctions } from './devOutbox.js';
-
-const ADDRESS_DIRECTORY = fileURLToPath(new URL('../.cache/addresses', import.meta.url));
 
 initializeApp();
 retryUnknownCommitErrors();

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { parseEnv } from 'node:util';
 import { ROOT_DIRECTORY } from '../commands/processes.js';
 
-export const PLATFORMS = ['ios', 'android'];
+const PLATFORMS = ['ios', 'android'];
 
 // The Hermes compiler has no build for Linux on Arm.
 const HAS_BYTECODE_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
@@ -13,8 +13,8 @@ const HAS_BYTECODE_COMPILER = !(process.platform === 'linux' && process.arch ===
 // Metro caches inlined settings under TMPDIR. A separate one keeps the example values out of a real export.
 const TEMPORARY_DIRECTORY = path.join(tmpdir(), 'flambeau-release-check');
 
-export function readExampleSettings(directory = '.') {
-  return parseEnv(readFileSync(path.join(ROOT_DIRECTORY, directory, '.env.example'), 'utf8'));
+export function readExampleSettings() {
+  return parseEnv(readFileSync(path.join(ROOT_DIRECTORY, '.env.example'), 'utf8'));
 }
 
 /** Runs the Expo CLI on the production entry with the values of .env.example, and returns its output. */

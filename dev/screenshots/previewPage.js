@@ -17,6 +17,11 @@ function sendToBackground() {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
+async function signIn(page, user) {
+  const customToken = await connectAdmin().auth.createCustomToken(user.id);
+  await page.evaluate((token) => window.preview.signIn(token).then(() => {}), customToken);
+}
+
 /**
  * Opens the preview in a new browser context. `user` is signed in first, `preferences` seeds the
  * preferences store, and the remaining options go to `createFakeAdapters`.
@@ -46,12 +51,7 @@ export async function openPreview(browser, { device = DEVICES.regular, user, pre
     .catch((error) => {
       throw pageErrors[0] ?? error;
     });
-  if (user) {
-    await page.evaluate(
-      (token) => window.preview.signIn(token).then(() => {}),
-      await connectAdmin().auth.createCustomToken(user.id),
-    );
-  }
+  if (user) await signIn(page, user);
 
   return {
     page,
@@ -61,6 +61,7 @@ export async function openPreview(browser, { device = DEVICES.regular, user, pre
       await page.waitForTimeout(DISCONNECT_DELAY_MS);
       await context.close();
     },
+    signIn: (newUser) => signIn(page, newUser),
     navigate: (...route) =>
       page.evaluate(([name, params]) => window.preview.navigationRef.navigate(name, params), route),
     setOnline: (isOnline) => page.evaluate((value) => window.preview.setOnline(value), isOnline),

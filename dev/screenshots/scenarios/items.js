@@ -1,15 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/shared/durations.js';
 import { MAX_ITEM_COUNT } from '../../../functions/shared/limits.js';
+import { addOwnedBusiness } from '../../fixtures/ownedBusiness.js';
 
 const WEEK_MS = 7 * DAY_MS;
 const MODERATED = { hidden: true, hiddenBy: 'moderator', hiddenReason: 'Unlimited-drink offers aren’t allowed.' };
 const TRUCK = { name: 'Roux on Wheels', category: 'food_truck', address: null };
 
 async function seedBusiness(seed, fields) {
-  const city = await seed.addCity();
-  const user = await seed.addUser(city);
-  const business = await seed.addBusiness(city, { owner: user, ...fields });
-  return { user, business, businessId: business.id };
+  const { owner, business } = await addOwnedBusiness(seed, fields);
+  return { user: owner, business, businessId: business.id };
 }
 
 /** Returns the interval that starts `dayCount` days and `hourCount` hours after today's 6 PM. */

@@ -1,12 +1,11 @@
 import { addDays, getServiceDate, toInstantMs } from '../../../functions/shared/cityTime.js';
 import { HOUR_MS } from '../../../functions/shared/durations.js';
 import { rebuildUpcomingItems } from '../../../functions/src/items/upcomingItems.js';
-import { connectAdmin } from '../../emulators/admin.js';
 
 const LONG_NAME = 'Madame Delphine’s Sazerac Parlor & Late-Night Oyster Room 🦪';
 const LONG_TITLE = 'Second-line brass band showdown with the Tremé All-Stars and special guests 🎺';
 
-async function createContext({ seed, firestore, nowMs }) {
+async function seedMember({ seed, firestore, nowMs }) {
   const city = await seed.addCity();
   const user = await seed.addUser(city);
   const today = getServiceDate(nowMs, city.timezone);
@@ -42,7 +41,7 @@ async function startSwipe(page, name) {
 }
 
 export async function captureSchedule(scenario) {
-  const { user, pelican, addBusiness, addSavedEvent } = await createContext(scenario);
+  const { user, pelican, addBusiness, addSavedEvent } = await seedMember(scenario);
   const [yard, heron, boilClub, parlor] = await Promise.all([
     addBusiness('Levee Yard', 'market'),
     addBusiness('Blue Heron Room', 'venue'),
@@ -97,7 +96,7 @@ export async function captureSchedule(scenario) {
 
 export async function captureFollowing(scenario) {
   const { seed, firestore, nowMs } = scenario;
-  const { user, pelican, addBusiness, addEvent } = await createContext(scenario);
+  const { user, pelican, addBusiness, addEvent } = await seedMember(scenario);
   const [marisol, heron, truck, parlor, hiddenBar, blockedBar] = await Promise.all([
     addBusiness('Casa Marisol', 'restaurant'),
     addBusiness('Blue Heron Room', 'venue'),
@@ -139,7 +138,7 @@ export async function captureFollowing(scenario) {
 }
 
 export async function captureWithoutAlerts(scenario) {
-  const { user, pelican, addSavedEvent } = await createContext(scenario);
+  const { user, pelican, addSavedEvent } = await seedMember(scenario);
   const trivia = await addSavedEvent(pelican, [0, '21:00', 2]);
   await scenario.seed.addFollow(user, pelican);
 
@@ -158,16 +157,15 @@ export async function captureWithoutAlerts(scenario) {
 }
 
 export async function captureEmptyLists(scenario) {
-  const { city, user } = await createContext(scenario);
+  const { city, user } = await seedMember(scenario);
   const app = await scenario.open({ preferences: { homeCityId: city.id } });
   await app.press('Schedule', 'tab');
   await app.capture('schedule-guest');
   await app.press('Following', 'tab');
   await app.capture('following-guest');
 
-  const customToken = await connectAdmin().auth.createCustomToken(user.id);
   await app.setOnline(false);
-  await app.page.evaluate((token) => window.preview.signIn(token).then(() => {}), customToken);
+  await app.signIn(user);
   await app.press('Schedule', 'tab');
   await app.capture('schedule-error');
   // The device reports a connection while Firestore still has none.

@@ -4,7 +4,6 @@ import { MAX_PHOTO_COUNT } from '../../../functions/shared/limits.js';
 import { getPhotoId } from '../../../functions/shared/photoUrls.js';
 import { setPhotoHidden, storePhoto } from '../../../functions/src/photos/photoStorage.js';
 import { listDemoPhotos } from '../../demo/demoPhotos.js';
-import { connectAdmin } from '../../emulators/admin.js';
 
 const LONG_NAME = 'Mémère Thibodeaux’s Crawfish 🦞 Boil & Zydeco Social Aid Club';
 const BAR_HOURS = [
@@ -81,10 +80,9 @@ export async function captureDashboard({ open, seed, firestore }) {
 
 export async function captureDashboardLoading({ open, seed }) {
   const { owner, params } = await seedOwner(seed);
-  const { capture, navigate, page } = await open({});
+  const { capture, navigate, page, signIn } = await open();
   await page.route(/google\.firestore/, () => {});
-  const token = await connectAdmin().auth.createCustomToken(owner.id);
-  await page.evaluate((customToken) => window.preview.signIn(customToken).then(() => {}), token);
+  await signIn(owner);
 
   await navigate('Dashboard', params);
   await capture('owner-dashboard-loading');
