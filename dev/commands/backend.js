@@ -2,10 +2,13 @@ import { createWriteStream } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { UsageError } from '../../scripts/lib/usageError.js';
 import { startMailServer } from '../emulators/mailServer.js';
 import { PORTS, PROJECT_ID } from '../settings.js';
 import { requireFreePort, requireProgram } from './prerequisites.js';
-import { ROOT_DIRECTORY, UsageError, addCleanup, startProcess } from './processes.js';
+import { startProcess } from './processes.js';
+import { ROOT_DIRECTORY } from './rootDirectory.js';
+import { addCleanup } from './runCommand.js';
 
 const LOG_PATH = 'dev/.cache/emulators.log';
 

@@ -7,13 +7,14 @@ import { isInBounds } from '../../functions/shared/geo.js';
 import { formatRejection } from '../../scripts/cityImport/locatedRows.js';
 import { readCityDirectory } from '../../scripts/cityImport/readCityDirectory.js';
 import { resolveArgumentPath } from '../../scripts/lib/argumentPaths.js';
+import { UsageError } from '../../scripts/lib/usageError.js';
 import { connectAdmin } from '../emulators/admin.js';
 import { createSeededRandom } from '../fixtures/seededRandom.js';
 import { readStops, selectActiveStops } from '../truckCheck/stopFile.js';
 import { storeTrucks } from '../truckCheck/storeTrucks.js';
 import { startBackend } from './backend.js';
 import { importAppModule } from './importAppModule.js';
-import { UsageError, runCommand } from './processes.js';
+import { runCommand } from './runCommand.js';
 
 const USAGE = `Usage: npm run check:trucks -- <food_truck_stops.csv> [--seed <text>] [--attach]
 

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { printCityData, writeCityData } from '../../scripts/cityImport/importSteps.js';
 import { readCityDirectory } from '../../scripts/cityImport/readCityDirectory.js';
 import { resolveArgumentPath } from '../../scripts/lib/argumentPaths.js';
+import { UsageError } from '../../scripts/lib/usageError.js';
 import { readCityBaseMapFeatures } from '../demo/cityBaseMap.js';
 import { ADDRESS_DIRECTORY, writeBaseMap } from '../demo/generatedFiles.js';
 import { PORTS } from '../settings.js';
@@ -10,7 +11,7 @@ import { EMULATOR_PORTS, formatInstructions } from './devInstructions.js';
 import { PREVIEW_URL, startExpoServer } from './expoServers.js';
 import { forwardPort, selectLanAddress } from './lanAccess.js';
 import { requireFreePort } from './prerequisites.js';
-import { UsageError, runCommand } from './processes.js';
+import { runCommand } from './runCommand.js';
 import { startSeededBackend } from './seededBackend.js';
 
 const USAGE = `Usage: npm run dev -- [options]

@@ -1,7 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { UsageError } from '../../scripts/lib/usageError.js';
 import { LOOPBACK_HOST, PORTS } from '../settings.js';
 import { requireFreePort } from './prerequisites.js';
-import { UsageError, startProcess } from './processes.js';
+import { startProcess } from './processes.js';
 
 export const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { build } from 'esbuild';
-import { ROOT_DIRECTORY } from './processes.js';
+import { ROOT_DIRECTORY } from './rootDirectory.js';
 
 /** Imports a module that depends on app code, whose imports have no extensions and so do not resolve in Node. */
 export async function importAppModule(modulePath) {

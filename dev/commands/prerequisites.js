@@ -1,8 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { UsageError } from '../../scripts/lib/usageError.js';
 import { LOOPBACK_HOST } from '../settings.js';
-import { UsageError } from './processes.js';
 
 export function requireProgram(command, versionFlag, instruction) {
   if (spawnSync(command, [versionFlag]).status !== 0) {

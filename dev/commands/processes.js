@@ -1,19 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
-import { UsageError, formatCommandError } from '../../scripts/lib/usageError.js';
-
-export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+import { ROOT_DIRECTORY } from './rootDirectory.js';
+import { addCleanup } from './runCommand.js';
 
 const STOP_TIMEOUT_MS = 20000;
-const cleanups = [];
-
-export { UsageError };
-
-/** Registers `cleanup` to run, newest first, when the command ends or is interrupted. */
-export function addCleanup(cleanup) {
-  cleanups.push(cleanup);
-}
 
 async function stopProcessGroup(child) {
   if (child.exitCode !== null || child.signalCode !== null) return;
@@ -34,25 +24,4 @@ export function startProcess(command, commandArguments, { env, ...options } = {}
   });
   addCleanup(() => stopProcessGroup(child));
   return child;
-}
-
-let exitPromise = null;
-
-function cleanUpAndExit(exitCode) {
-  exitPromise ??= (async () => {
-    for (const cleanup of cleanups.reverse()) await cleanup();
-    process.exit(exitCode);
-  })();
-  return exitPromise;
-}
-
-/** Runs `main`, then stops everything that it started and exits with the code that it returned. */
-export async function runCommand(main) {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => cleanUpAndExit(130));
-  try {
-    await cleanUpAndExit((await main()) ?? 0);
-  } catch (error) {
-    if (!exitPromise) console.error(formatCommandError(error));
-    await cleanUpAndExit(1);
-  }
 }

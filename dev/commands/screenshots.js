@@ -1,11 +1,12 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+import { UsageError } from '../../scripts/lib/usageError.js';
 import { launchBrowser } from '../screenshots/browser.js';
 import { DEVICES } from '../screenshots/previewPage.js';
 import { OUTPUT_DIRECTORY, runScenario } from '../screenshots/runScenario.js';
 import { getScreenshotTimeMs } from '../screenshots/screenshotTime.js';
 import { startExpoServer } from './expoServers.js';
-import { UsageError, addCleanup, runCommand } from './processes.js';
+import { addCleanup, runCommand } from './runCommand.js';
 import { startSeededBackend } from './seededBackend.js';
 
 const SCENARIO_DIRECTORY = new URL('../screenshots/scenarios/', import.meta.url);

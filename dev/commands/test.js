@@ -4,7 +4,8 @@ import { PORTS } from '../settings.js';
 import { startBackend } from './backend.js';
 import { startExpoServer } from './expoServers.js';
 import { requireFreePort } from './prerequisites.js';
-import { runCommand, startProcess } from './processes.js';
+import { startProcess } from './processes.js';
+import { runCommand } from './runCommand.js';
 import { warmCallables } from './warmFunctions.js';
 
 async function runNode(nodeArguments) {

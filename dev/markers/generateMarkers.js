@@ -10,7 +10,7 @@ import {
   getClusterImageName,
   getMarkerImageName,
 } from '../../constants/markers.js';
-import { ROOT_DIRECTORY } from '../commands/processes.js';
+import { ROOT_DIRECTORY } from '../commands/rootDirectory.js';
 import { drawMarker } from './drawMarker.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/markers');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT_DIRECTORY } from '../commands/processes.js';
+import { ROOT_DIRECTORY } from '../commands/rootDirectory.js';
 import { assertNoDevelopmentMarker } from './developmentMarkers.js';
 import { exportBundles } from './productionBuild.js';
 

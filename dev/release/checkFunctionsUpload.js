@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { ROOT_DIRECTORY } from '../commands/processes.js';
+import { ROOT_DIRECTORY } from '../commands/rootDirectory.js';
 import { assertNoDevelopmentMarker } from './developmentMarkers.js';
 
 const LOAD_SCRIPT = `

@@ -3,7 +3,7 @@ import { mkdirSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
-import { ROOT_DIRECTORY } from '../commands/processes.js';
+import { ROOT_DIRECTORY } from '../commands/rootDirectory.js';
 
 const PLATFORMS = ['ios', 'android'];
 

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
-import { UsageError } from '../commands/processes.js';
+import { UsageError } from '../../scripts/lib/usageError.js';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { ROOT_DIRECTORY } from '../commands/processes.js';
+import { ROOT_DIRECTORY } from '../commands/rootDirectory.js';
 import { connectAdmin } from '../emulators/admin.js';
 import { createSeeder } from '../fixtures/seeder.js';
 import { DEVICES, openPreview } from './previewPage.js';
