@@ -95,6 +95,15 @@ describe('the Go Live sheet', () => {
     expect(await screen.findByText('You’re closed today')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'I’m here' })).not.toBeOnTheScreen();
   });
+
+  test('leads a truck that is closed today to the switch that reopens it', async () => {
+    const businessFields = { category: 'food_truck', closedDates: [getDateAhead(1)] };
+    await openSheet({ businessFields, nowMs: getTimeAhead(1, '18:00') });
+
+    await press('Open your dashboard');
+
+    expect(await screen.findByRole('switch', { name: 'Closed today' })).toBeChecked();
+  });
 });
 
 describe('with the app open', () => {

@@ -24,7 +24,8 @@ import BroadcastFields from './BroadcastFields';
 import EndBroadcastButton from './EndBroadcastButton';
 
 /** Returns EmptyState props that explain why `business` cannot go live now, or null if it can. */
-function findRestriction(business, { remainingUseCount }, nowMs, openImHere) {
+function findRestriction(business, { remainingUseCount }, nowMs, navigation) {
+  const params = { businessId: business.id };
   if (business.hidden) {
     return { icon: 'eye-off', title: 'This business is hidden', message: 'It can go live once it’s back on the map.' };
   }
@@ -37,13 +38,27 @@ function findRestriction(business, { remainingUseCount }, nowMs, openImHere) {
   }
   if (isMobileBusiness(business) && !findActivePopup(business, nowMs)) {
     if (isClosedToday(business, nowMs)) {
-      return { icon: 'moon', title: 'You’re closed today', message: 'Reopen from your dashboard to go live.' };
+      return {
+        icon: 'moon',
+        title: 'You’re closed today',
+        message: 'Turn off “Closed today” to go live.',
+        action: {
+          label: 'Open your dashboard',
+          variant: 'primary',
+          onPress: () => navigation.popTo('Dashboard', params),
+        },
+      };
     }
     return {
       icon: 'location',
       title: 'Where are you set up?',
       message: 'Put your pin on the map first, so people know where to find you.',
-      action: { label: 'I’m here', icon: 'navigate', variant: 'primary', onPress: openImHere },
+      action: {
+        label: 'I’m here',
+        icon: 'navigate',
+        variant: 'primary',
+        onPress: () => navigation.navigate('ImHere', params),
+      },
     };
   }
   return null;
@@ -65,9 +80,7 @@ export default function GoLiveSheet({ business, children }) {
   useEditorExit({ isDirty, isSaved: goLive.isSuccess || endLive.isSuccess, isUnconfirmed: goLive.isUnconfirmed });
 
   const { isLive } = status;
-  const restriction = findRestriction(business, status, nowMs, () =>
-    navigation.navigate('ImHere', { businessId: business.id }),
-  );
+  const restriction = findRestriction(business, status, nowMs, navigation);
   const usesLabel = (
     <AppText variant="detail" color="textMuted" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
       {status.remainingUsesLabel}

@@ -46,8 +46,9 @@ export async function captureGoLive({ open, seed, firestore, nowMs }) {
   await app.capture('live-truck-closed');
 
   await app.press('Close');
+  await stats.update({ goLiveCount: 1 });
   await app.navigate('Dashboard', { businessId: business.id });
-  await app.waitForText('0 of 3 left today');
+  await app.waitForText('2 of 3 left today');
   await app.capture('live-dashboard');
 }
 
