@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { addDays } from '../../functions/shared/cityTime';
 import { MAX_CLOSED_DATE_COUNT } from '../../functions/shared/limits';
 import { fillField, press, waitForRemoval } from '../support/interactions';
@@ -42,6 +42,15 @@ describe('dashboard', () => {
     await renderAsOwner('Dashboard', { fields: { hidden: true, hiddenReason: 'Duplicate listing' } });
 
     expect(await screen.findByText(/Duplicate listing/)).toBeOnTheScreen();
+  });
+
+  test('opens the contact page from a hidden listing', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderAsOwner('Dashboard', { fields: { hidden: true } });
+
+    await press('Contact us', 'link');
+
+    expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/\/contact$/));
   });
 
   test('says that access ended, instead of showing the owner’s other business', async () => {
@@ -110,6 +119,17 @@ describe('co-owners', () => {
 
     expect(await screen.findByText(/We don’t recognize that code/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Invitation code')).toHaveDisplayValue('AAAA-AAAA');
+  });
+
+  test('editing a refused code clears its error', async () => {
+    await renderAsOwner('JoinBusiness');
+    await fillField('Invitation code', 'AAAA-AAAA');
+    await press('Join');
+    await screen.findByText(/We don’t recognize that code/);
+
+    await fillField('Invitation code', 'AAAA-AAAB');
+
+    await waitForRemoval(/We don’t recognize that code/);
   });
 
   test('an owner removes a co-owner', async () => {

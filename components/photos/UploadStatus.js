@@ -11,7 +11,7 @@ import WriteStatus from '../ui/WriteStatus';
 function UploadProgress({ uploads }) {
   const { colors } = useTheme();
   const finishedCount = uploads.filter(({ status }) => status !== 'queued').length;
-  const label = `Uploading ${finishedCount + 1} of ${uploads.length}`;
+  const label = uploads.length === 1 ? 'Uploading your photo' : `Uploading ${finishedCount + 1} of ${uploads.length}`;
   // A callable reports no byte progress, so the active upload counts as half done.
   const percentage = ((finishedCount + 0.5) / uploads.length) * 100;
   return (

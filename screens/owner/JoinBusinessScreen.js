@@ -8,17 +8,27 @@ import SubmitButton from '../../components/ui/SubmitButton';
 import { acceptInvitationRequestSchema } from '../../functions/shared/schemas/owners';
 import { useAcceptInvitation } from '../../hooks/useOwners';
 import { useRequireSignIn } from '../../hooks/useSession';
+import { getErrorMessage, isRefusal } from '../../utils/errors';
 
 const TITLE = 'Join a business';
 
 export default function JoinBusinessScreen({ navigation }) {
   const requireSignIn = useRequireSignIn();
   const mutation = useAcceptInvitation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(acceptInvitationRequestSchema),
     defaultValues: { code: '' },
   });
-  const submitCode = handleSubmit((values) => requireSignIn('join', () => mutation.mutate(values)));
+
+  function moveRefusalToField(error) {
+    if (!isRefusal(error)) return;
+    setError('code', { message: getErrorMessage(error) });
+    mutation.reset();
+  }
+
+  const submitCode = handleSubmit((values) =>
+    requireSignIn('join', () => mutation.mutate(values, { onError: moveRefusalToField })),
+  );
 
   if (mutation.isSuccess) {
     const { businessId, businessName } = mutation.data;

@@ -53,7 +53,7 @@ export async function captureDashboard({ open, seed, firestore }) {
   await capture('owner-dashboard');
   await press('Closed today', 'switch');
   await waitForText('Marked closed for today');
-  await scrollTo('Co-owners');
+  await scrollTo('Back to your usual hours tomorrow');
   await capture('owner-dashboard-closed-today');
   await press('Undo');
   await scrollTo('Your business');
