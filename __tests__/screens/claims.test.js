@@ -66,7 +66,7 @@ describe('claiming a listing', () => {
 
     await press('Submit claim');
 
-    for (const message of ['Enter your role', 'Enter a phone number', 'Add a photo as proof']) {
+    for (const message of ['Enter your role', 'Enter a phone number', 'Add a photo of a license, permit or bill']) {
       expect(await screen.findByText(message)).toBeOnTheScreen();
     }
   });

@@ -38,27 +38,23 @@ export default function ClaimScreen({ navigation, route }) {
       icon: 'shield-checkmark',
       title: `${business.name} is already claimed`,
       message: 'If you work there, ask the owner for an invitation. If the wrong person has it, tell our moderators.',
-      action: {
-        label: 'Report',
-        icon: 'flag',
-        onPress: () => openReport({ businessId, targetType: 'business', targetId: businessId, reason: 'wrong_owner' }),
-      },
+      action: { label: 'Join with an invitation', icon: 'people', onPress: () => navigation.replace('JoinBusiness') },
     };
   }
 
   if (pendingClaim) return <ClaimStatusView claim={pendingClaim} />;
   if (business && !business.claimed) return <ClaimForm business={business} previousClaim={previousClaim} />;
 
-  const joinButton = business && !business.ownerIds.includes(userId) && (
+  const reportButton = business && !business.ownerIds.includes(userId) && (
     <Button
       variant="secondary"
-      icon="people"
-      label="Join with an invitation"
-      onPress={() => navigation.replace('JoinBusiness')}
+      icon="flag"
+      label="Report"
+      onPress={() => openReport({ businessId, targetType: 'business', targetId: businessId, reason: 'wrong_owner' })}
     />
   );
   return (
-    <Screen title="Claim your listing" footer={joinButton}>
+    <Screen title="Claim your listing" footer={reportButton}>
       <QueryView query={businessQuery}>{() => <EmptyState hasMarkers={false} {...describeUnclaimable()} />}</QueryView>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { photoBase64Schema } from './photos.js';
 const claimantShape = {
   role: createRequiredTextSchema(MAX_TEXT_LENGTH.claimRole, 'Enter your role'),
   phone: phoneSchema,
-  proof: z.object({ base64: photoBase64Schema }, 'Add a photo as proof'),
+  proof: z.object({ base64: photoBase64Schema }, 'Add a photo of a license, permit or bill'),
 };
 
 const listingSchema = z.strictObject({
