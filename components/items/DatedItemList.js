@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { RADIUS } from '../../constants/layout';
 import { formatInstant } from '../../functions/shared/cityTime';
 import { formatCount } from '../../functions/shared/formatting';
 import useItemActions from '../../hooks/useItemActions';
@@ -69,5 +70,13 @@ export default function DatedItemList({ collectionName, query, ...listProps }) {
 
 const styles = StyleSheet.create({
   toggle: { alignSelf: 'flex-start', marginTop: -10, marginBottom: -6 },
-  notice: { marginTop: 4 },
+  // Starts behind the lower corners of the item's card, so that the two form one shape.
+  notice: {
+    zIndex: -1,
+    marginTop: -RADIUS.medium,
+    paddingTop: RADIUS.medium + 12,
+    borderRadius: RADIUS.medium,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
 });

@@ -26,7 +26,7 @@ export default function DeleteItemButtons({ editor, mutation, isDisabled }) {
       title: items.length > 1 ? `Delete ${formatCount(items.length, noun)}?` : `Delete this ${noun}?`,
       message:
         items.length > 1
-          ? 'This week and every week after it will go. This can’t be undone.'
+          ? 'This date and every later one in the series will be deleted. This can’t be undone.'
           : CONFIRMATION_MESSAGES[collectionName],
       confirmLabel: 'Delete',
       cancelLabel: 'Keep',

@@ -15,7 +15,7 @@ export default function ImHereButton({ business, popups, ...buttonProps }) {
       label={hasActivePopup ? 'I’ve moved' : 'I’m here'}
       variant={hasActivePopup ? 'secondary' : 'primary'}
       isDisabled={!isOnline}
-      onPress={() => navigation.navigate('ImHere', { businessId: business.id })}
+      onPress={() => navigation.navigate('ImHere', { businessId: business.id, isMoving: hasActivePopup })}
       {...buttonProps}
     />
   );

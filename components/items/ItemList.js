@@ -4,9 +4,9 @@ import { ITEM_COLLECTION_DETAILS } from '../../constants/itemCollections';
 import useIsOnline from '../../hooks/useIsOnline';
 import useOpenItemEditor from '../../hooks/useOpenItemEditor';
 import { findPostingRestriction } from '../../utils/itemQuota';
-import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
+import ListRow from '../ui/ListRow';
 import QueryView from '../ui/QueryView';
 import SavedDataBanner from '../ui/SavedDataBanner';
 import Screen from '../ui/Screen';
@@ -16,7 +16,9 @@ function ListFooter({ collectionName, business, items, secondaryAction }) {
   const isOnline = useIsOnline();
   const openEditor = useOpenItemEditor(business.id);
   const restriction = findPostingRestriction(business, collectionName, items);
-  if (restriction) return <Banner icon="lock-closed" {...restriction} />;
+  if (restriction) {
+    return <ListRow icon="lock-closed" iconColor="warning" title={restriction.title} subtitle={restriction.message} />;
+  }
   return (
     <>
       <WriteStatus />

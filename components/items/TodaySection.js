@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useNowMs } from '../../contexts/ClockContext';
-import { isMobileBusiness } from '../../functions/shared/businesses';
+import { isBusinessLive, isMobileBusiness } from '../../functions/shared/businesses';
 import useItemActions from '../../hooks/useItemActions';
 import useOpenItemEditor from '../../hooks/useOpenItemEditor';
 import { useAllOwnedItems } from '../../hooks/useOwnedItems';
@@ -16,14 +16,20 @@ import ImHereButton from './ImHereButton';
 import SeriesPrompt from './SeriesPrompt';
 import TodayRow from './TodayRow';
 
-function getEmptyHint(business) {
-  if (business.hidden) return 'Posting is paused while you’re hidden.';
-  return isMobileBusiness(business) ? 'Tap “I’m here” when you’ve set up.' : 'Post something to light up your pin.';
+function describeEmptyDay(business, nowMs) {
+  const title = 'Nothing on today';
+  if (business.hidden) return { title, subtitle: 'Posting is paused while you’re hidden.' };
+  if (isMobileBusiness(business)) return { title, subtitle: 'Tap “I’m here” when you’ve set up.' };
+  if (isBusinessLive(business, nowMs)) {
+    return { title: 'Nothing else on today', subtitle: 'Post a special to keep your pin lit.' };
+  }
+  return { title, subtitle: 'Post something to light up your pin.' };
 }
 
 function TodayContent({ items, business, openEditor }) {
   const actions = useItemActions(business);
-  const entries = listTodayEntries(items, useNowMs(), business.timezone);
+  const nowMs = useNowMs();
+  const entries = listTodayEntries(items, nowMs, business.timezone);
   const sharedProps = { business, actions };
 
   return (
@@ -38,7 +44,7 @@ function TodayContent({ items, business, openEditor }) {
       ))}
       {entries.length === 0 && (
         <Card isList>
-          <ListRow icon="sparkles" title="Nothing on today" subtitle={getEmptyHint(business)} />
+          <ListRow icon="sparkles" {...describeEmptyDay(business, nowMs)} />
         </Card>
       )}
       {isMobileBusiness(business) && !business.hidden && <ImHereButton business={business} popups={items.popups} />}

@@ -3,7 +3,7 @@ import { useOwnedItems } from '../../hooks/useOwnedItems';
 
 const EMPTY_CONTENT = {
   title: 'No events coming up',
-  message: 'Post a show, a trivia night or a watch party. A weekly one only needs entering once.',
+  message: 'Post a show, a trivia night or a watch party. Set it to repeat if it’s every week.',
 };
 
 export default function EventsScreen({ route }) {

@@ -7,8 +7,10 @@ import SkeletonRows from '../../components/ui/SkeletonRows';
 import { useOwnedItems } from '../../hooks/useOwnedItems';
 import { findPostingRestriction } from '../../utils/itemQuota';
 
+/** `isMoving` is set when the business already has an active popup. */
 export default function ImHereScreen({ route }) {
-  const query = useOwnedItems('popups', route.params.businessId);
+  const { businessId, isMoving } = route.params;
+  const query = useOwnedItems('popups', businessId);
   const [isDirty, setIsDirty] = useState(false);
 
   function renderContent({ business, city, items }) {
@@ -18,7 +20,7 @@ export default function ImHereScreen({ route }) {
   }
 
   return (
-    <Sheet title="I’m here" subtitle={query.data?.business.name} isDirty={isDirty}>
+    <Sheet title={isMoving ? 'I’ve moved' : 'I’m here'} subtitle={query.data?.business.name} isDirty={isDirty}>
       <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />} isCompact>
         {renderContent}
       </QueryView>
