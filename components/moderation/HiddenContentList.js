@@ -9,10 +9,13 @@ import TargetRow from './TargetRow';
 
 const INITIAL_BUSINESS_COUNT = 20;
 
+// The title of any other target already names its type.
+const ITEM_TARGET_TYPES = ['special', 'event', 'popup'];
+
 const EMPTY_STATE = {
   icon: 'eye',
   title: 'Nothing is hidden',
-  message: 'Whatever you hide is listed here, so that you can bring it back.',
+  message: 'Anything you hide is listed here, so you can bring it back.',
 };
 
 export default function HiddenContentList() {
@@ -27,7 +30,7 @@ export default function HiddenContentList() {
           <TargetRow
             key={`${target.targetType} ${target.targetId}`}
             target={target}
-            detail={TARGET_TYPES[target.targetType].label}
+            detail={ITEM_TARGET_TYPES.includes(target.targetType) && TARGET_TYPES[target.targetType].label}
           />
         ))}
       </Card>

@@ -13,7 +13,7 @@ const INITIAL_ENTRY_COUNT = 25;
 const EMPTY_STATE = {
   icon: 'time',
   title: 'Nothing logged yet',
-  message: 'Every moderator’s action is recorded here.',
+  message: 'Each decision is recorded here, with who made it.',
 };
 
 const ACTION_STYLES = {

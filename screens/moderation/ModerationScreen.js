@@ -11,7 +11,7 @@ import { useOpenReports, usePendingClaims } from '../../hooks/useModeration';
 
 function appendCount(label, rows = []) {
   if (rows.length === 0) return label;
-  return `${label} ${rows.length}${rows.length === MAX_QUEUE_LENGTH ? '+' : ''}`;
+  return `${label} (${rows.length}${rows.length === MAX_QUEUE_LENGTH ? '+' : ''})`;
 }
 
 export default function ModerationScreen({ navigation }) {

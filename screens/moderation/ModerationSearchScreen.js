@@ -11,7 +11,7 @@ export default function ModerationSearchScreen({ navigation }) {
             isCompact
             icon="storefront"
             title="Review any listing"
-            message="Hide its content, end its broadcast or remove an owner. Hidden businesses are under Hidden."
+            message="Hide its content, end its broadcast or remove an owner. Search leaves out hidden listings."
           />
         }
         onSelect={({ id }) => navigation.navigate('ModerateBusiness', { businessId: id })}

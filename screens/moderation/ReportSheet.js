@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import ReportReasonField from '../../components/moderation/ReportReasonField';
 import FormTextField from '../../components/ui/FormTextField';
 import Sheet from '../../components/ui/Sheet';
@@ -36,6 +37,7 @@ export default function ReportSheet({ route }) {
         placeholder="What should the moderator know?"
         characterLimit={MAX_TEXT_LENGTH.reason}
         multiline
+        inputStyle={styles.details}
       />
       <SubmitButton
         label="Send report"
@@ -45,3 +47,8 @@ export default function ReportSheet({ route }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two lines, so that the submit button fits a small phone without scrolling.
+  details: { minHeight: 64 },
+});

@@ -75,6 +75,7 @@ async function captureScreens(app, business) {
   await app.press('Hide photo');
   await app.waitForText('Hidden: Wrong or out of date');
   await app.page.getByText('Hidden from everyone').waitFor({ state: 'hidden' });
+  await app.scrollTo('Visible to everyone');
   await app.capture('moderation-business');
   await app.press(/^Back$/);
 
