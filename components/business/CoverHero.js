@@ -10,6 +10,9 @@ import Photo from '../ui/Photo';
 const STRAIGHT_DOWN = { x: 0, y: 1 };
 const { background: SHADE } = darkColors;
 
+// At full size, a longer title takes four lines or more on a small phone.
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 // A photo can be white under the text, so it needs a darker shade than a category's gradient.
 const PHOTO_LAYOUT = { heightRatio: 0.38, shadeColors: [`${SHADE}00`, `${SHADE}B3`, `${SHADE}F2`] };
 const GRADIENT_LAYOUT = { heightRatio: 0.3, shadeColors: [`${SHADE}00`, `${SHADE}40`, `${SHADE}A6`] };
@@ -22,6 +25,7 @@ export default function CoverHero({ category, icon, photoPath, title, topInset, 
   const { height } = useWindowDimensions();
   const categoryStyle = CATEGORY_STYLES[category];
   const { heightRatio, shadeColors } = photoPath ? PHOTO_LAYOUT : GRADIENT_LAYOUT;
+  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'sheetTitle' : 'title';
 
   return (
     <Gradient
@@ -41,7 +45,7 @@ export default function CoverHero({ category, icon, photoPath, title, topInset, 
         </>
       )}
       <Gradient colors={shadeColors} locations={[0, 0.28, 1]} end={STRAIGHT_DOWN} style={styles.text}>
-        <AppText role="heading" variant="title" color="onBrand" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <AppText role="heading" variant={titleVariant} color="onBrand" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {title}
         </AppText>
         <View style={styles.details}>{children}</View>
