@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDistance } from '../../functions/shared/formatting';
+import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
 import AppText from '../ui/AppText';
 import LiveBadge from '../ui/LiveBadge';
 import Touchable from '../ui/Touchable';
@@ -22,17 +23,21 @@ export default function BusinessRow({
   onPress,
   ...touchableProps
 }) {
+  const isNarrow = useIsNarrowScreen();
   const Container = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
       <Container onPress={onPress} style={[styles.row, styles.content]} {...touchableProps}>
-        <BusinessThumbnail category={category} photoPath={photoPath} icon={icon} />
+        <View>
+          <BusinessThumbnail category={category} photoPath={photoPath} icon={icon} />
+          {isLive && isNarrow && <LiveBadge isOverImage />}
+        </View>
         <View style={styles.text}>
           <View style={styles.titleRow}>
             <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
-            {isLive && <LiveBadge style={styles.badge} />}
+            {isLive && !isNarrow && <LiveBadge style={styles.badge} />}
             {Number.isFinite(distanceMeters) && (
               <AppText variant="detail" color="textMuted" style={styles.distance}>
                 {formatDistance(distanceMeters)}

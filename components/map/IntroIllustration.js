@@ -6,6 +6,9 @@ import Icon from '../ui/Icon';
 
 const RING_SCALES = [1, 0.7, 0.42];
 
+// Below this size, markers at full scale overlap the center.
+const MIN_FULL_SCALE_SIZE = 220;
+
 // `x` and `y` are fractions of the illustration's size, from its center.
 const MARKERS = [
   { name: 'bar_live_selected', x: 0.27, y: -0.25 },
@@ -17,19 +20,25 @@ const MARKERS = [
 /** The user's position among markers, for a violet background. */
 export default function IntroIllustration({ size }) {
   const { colors } = useTheme();
+  const markerScale = Math.min(size / MIN_FULL_SCALE_SIZE, 1);
   return (
     <View aria-hidden style={[styles.centered, { width: size, height: size }]}>
       {RING_SCALES.map((scale) => (
         <View key={scale} style={[styles.ring, { width: size * scale, height: size * scale }]} />
       ))}
-      <View style={[styles.centered, styles.user, { backgroundColor: colors.onBrand }]}>
+      <View
+        style={[styles.centered, styles.user, { backgroundColor: colors.onBrand, transform: [{ scale: markerScale }] }]}
+      >
         <Icon name="navigate" size={24} color="brand" />
       </View>
       {MARKERS.map(({ name, x, y }) => (
         <Image
           key={name}
           source={MARKER_IMAGES[name]}
-          style={[styles.marker, { transform: [{ translateX: x * size }, { translateY: y * size }] }]}
+          style={[
+            styles.marker,
+            { transform: [{ translateX: x * size }, { translateY: y * size }, { scale: markerScale }] },
+          ]}
         />
       ))}
     </View>

@@ -7,6 +7,7 @@ import { describeBusiness } from '../../functions/shared/descriptions';
 import { formatDistance, joinDetails } from '../../functions/shared/formatting';
 import { getDistanceMeters } from '../../functions/shared/geo';
 import useExternalActions from '../../hooks/useExternalActions';
+import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
 import { listMarkerLines } from '../../utils/map/markerText';
 import { getBusinessStatus } from '../../utils/statusLabels';
 import BusinessThumbnail from '../business/BusinessThumbnail';
@@ -26,7 +27,9 @@ export default function PreviewCard({ marker, userPosition, layout, pager, onClo
   const navigation = useNavigation();
   const nowMs = useNowMs();
   const { openDirections } = useExternalActions();
+  const isNarrow = useIsNarrowScreen();
   const { business } = marker;
+  const isLive = marker.state === 'live';
   const status = getBusinessStatus(business, nowMs);
   const distance = userPosition && formatDistance(getDistanceMeters(userPosition, marker));
   // A stop or an off-site event can be outside the business's own neighborhood.
@@ -50,17 +53,20 @@ export default function PreviewCard({ marker, userPosition, layout, pager, onClo
             onPress={() => navigation.navigate('Business', { businessId: business.id })}
           >
             <View style={styles.header}>
-              <BusinessThumbnail
-                category={business.category}
-                photoPath={business.photoUrls[0]}
-                size={layout.isCompact ? 52 : 68}
-              />
+              <View>
+                <BusinessThumbnail
+                  category={business.category}
+                  photoPath={business.photoUrls[0]}
+                  size={layout.isCompact ? 52 : 68}
+                />
+                {isLive && isNarrow && <LiveBadge isOverImage />}
+              </View>
               <View style={styles.titles}>
                 <View style={styles.nameRow}>
                   <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
                     {business.name}
                   </AppText>
-                  {marker.state === 'live' && <LiveBadge />}
+                  {isLive && !isNarrow && <LiveBadge />}
                 </View>
                 <AppText variant="detail" color="textMuted">
                   {joinDetails(describeBusiness({ category: business.category, neighborhood }), distance)}

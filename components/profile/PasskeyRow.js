@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { StyleSheet } from 'react-native';
 import { useNowMs } from '../../contexts/ClockContext';
 import { useConfirmation } from '../../contexts/DialogContext';
 import { formatAge } from '../../functions/shared/formatting';
@@ -49,6 +50,7 @@ export default function PasskeyRow({ passkey }) {
             isLoading={removal.isPending}
             isDisabled={!isOnline}
             onPress={confirmRemoval}
+            style={styles.removeButton}
           />
         }
       />
@@ -56,3 +58,7 @@ export default function PasskeyRow({ passkey }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { marginRight: -12 },
+});

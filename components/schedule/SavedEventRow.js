@@ -6,6 +6,7 @@ import { MAX_CONTROL_FONT_SCALE } from '../../constants/layout';
 import { useNowMs } from '../../contexts/ClockContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatCover, formatTime, joinDetails } from '../../functions/shared/formatting';
+import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
 import { getSavedEventStatus } from '../../utils/savedEventStatus';
 import BusinessThumbnail from '../business/BusinessThumbnail';
 import AppText from '../ui/AppText';
@@ -15,11 +16,11 @@ import SwipeToRemove from './SwipeToRemove';
 
 const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove from Schedule' }];
 const TIME_COLUMN_WIDTH = 82;
-const MIN_WIDTH_WITH_THUMBNAIL = 340;
 
 function SavedEventRow({ savedEvent, leadMinutes, onRemove }) {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const navigation = useNavigation();
   const status = getSavedEventStatus(savedEvent, leadMinutes, useNowMs());
   const { id, eventId, title, businessName, category, type, photoUrl, timezone } = savedEvent;
@@ -57,7 +58,7 @@ function SavedEventRow({ savedEvent, leadMinutes, onRemove }) {
               },
             ]}
           >
-            {width / fontScale >= MIN_WIDTH_WITH_THUMBNAIL && (
+            {!isNarrow && (
               <View style={status.isInactive && styles.faded}>
                 <BusinessThumbnail category={category} photoPath={photoUrl} icon={EVENT_TYPE_ICONS[type]} size={52} />
               </View>
