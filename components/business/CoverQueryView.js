@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SCREEN_PADDING } from '../../constants/layout';
+import ColumnRow from '../ui/ColumnRow';
 import EmptyState from '../ui/EmptyState';
 import ErrorState from '../ui/ErrorState';
 import IconButton from '../ui/IconButton';
@@ -23,9 +24,12 @@ function CoverSkeleton() {
         style={[styles.backButton, { top: insets.top + 6 }]}
       />
       <View style={styles.content}>
-        <Skeleton height={50} radius={RADIUS.medium} />
+        <ColumnRow>
+          <Skeleton height={50} radius={RADIUS.medium} />
+          <Skeleton height={50} radius={RADIUS.medium} />
+        </ColumnRow>
         <Skeleton width="45%" height={20} />
-        <SkeletonRows rowCount={3} />
+        <SkeletonRows hasCards rowCount={3} />
       </View>
     </View>
   );

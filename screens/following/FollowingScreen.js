@@ -7,6 +7,7 @@ import QueryView from '../../components/ui/QueryView';
 import RowList from '../../components/ui/RowList';
 import SavedDataBanner from '../../components/ui/SavedDataBanner';
 import Screen from '../../components/ui/Screen';
+import SkeletonRows from '../../components/ui/SkeletonRows';
 import { useNowMs } from '../../contexts/ClockContext';
 import { formatCount, joinDetails } from '../../functions/shared/formatting';
 import { useFollowedBusinesses, useUnfollowWithUndo } from '../../hooks/useFollows';
@@ -23,7 +24,7 @@ export default function FollowingScreen() {
   if (!isGuest && !query.data) {
     return (
       <Screen title="Following" overline="Your places">
-        <QueryView query={query} />
+        <QueryView query={query} skeleton={<SkeletonRows hasCards />} />
       </Screen>
     );
   }
