@@ -12,6 +12,17 @@ const CATEGORY_CHIP_LABELS = {
   market: 'Markets',
 };
 
+// The categories' own colors have too little contrast on a chip of the dark theme.
+const CATEGORY_DARK_ICON_COLORS = {
+  food_truck: '#2CC7B4',
+  bar: '#B3A1FF',
+  restaurant: '#FF8A57',
+  coffee: '#D6A27C',
+  popup: '#F277C3',
+  venue: '#7FA4FF',
+  market: '#62C978',
+};
+
 const EVENT_CHIP_LABELS = {
   live_music: 'Live music',
   trivia: 'Trivia',
@@ -45,6 +56,7 @@ export const CATEGORY_CHIPS = Object.entries(CATEGORY_CHIP_LABELS).map(([value, 
   label,
   icon: CATEGORY_STYLES[value].icon,
   iconColor: CATEGORY_STYLES[value].color,
+  darkIconColor: CATEGORY_DARK_ICON_COLORS[value],
 }));
 
 export const ITEM_CHIPS = [HAPPY_HOUR_CHIP, ...EVENT_CHIPS];

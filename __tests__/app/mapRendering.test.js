@@ -3,6 +3,7 @@ import MapBanners from '../../components/map/MapBanners';
 import MarkerMap from '../../components/map/MarkerMap';
 import { DependenciesContext } from '../../contexts/DependenciesContext';
 import { HOUR_MS, MINUTE_MS } from '../../functions/shared/durations';
+import { setLocationPermission } from '../../stores/locationStore';
 import { DEFAULT_FILTERS } from '../../utils/map/filters';
 import { selectMarkers } from '../../utils/map/markers';
 import { getBoundsAtZoom, toRegion } from '../../utils/map/viewport';
@@ -71,5 +72,15 @@ describe('among 300 markers', () => {
 test('a truncated result is announced', () => {
   render(<MapBanners query={{ isTruncated: true }} />, { wrapper: Providers });
 
-  expect(screen.getByText('Some places aren’t shown here')).toBeOnTheScreen();
+  expect(screen.getByText('Zoom in to see every place')).toBeOnTheScreen();
+});
+
+test('the truncation banner replaces the location banner', () => {
+  setLocationPermission('denied');
+  render(<MapBanners query={{ isTruncated: false }} />, { wrapper: Providers });
+  expect(screen.getByText('Location is off')).toBeOnTheScreen();
+
+  screen.rerender(<MapBanners query={{ isTruncated: true }} />);
+
+  expect(screen.queryByText('Location is off')).not.toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { useLocationPermission } from '../../hooks/useLocation';
 import Banner from '../ui/Banner';
 import SavedDataBanner from '../ui/SavedDataBanner';
 
+/** Shows at most two banners, since a third would cover the whole map of a small phone. */
 export default function MapBanners({ query }) {
   const { permission, requestPermission } = useLocationPermission();
   const locationAction = {
@@ -13,8 +14,10 @@ export default function MapBanners({ query }) {
   return (
     <>
       <SavedDataBanner query={query} />
-      {query.isTruncated && <Banner icon="scan" color="link" title="Some places aren’t shown here" detail="Zoom in" />}
-      {locationAction && <Banner icon="location" color="link" title="Location is off" action={locationAction} />}
+      {query.isTruncated && <Banner icon="scan" color="link" title="Zoom in to see every place" />}
+      {!query.isTruncated && locationAction && (
+        <Banner icon="location" color="link" title="Location is off" action={locationAction} />
+      )}
     </>
   );
 }

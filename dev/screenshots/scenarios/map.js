@@ -108,7 +108,7 @@ export async function captureTruncatedArea({ open }) {
       '"isTruncated":true',
     );
   });
-  await app.waitForText('Some places aren’t shown');
+  await app.waitForText('Zoom in to see every place');
   await app.capture('map-truncated');
 }
 
