@@ -95,7 +95,9 @@ export async function captureGuestProfile({ open, seed }) {
   await page.waitForFunction(() => window.preview?.navigationRef.isReady());
   await enablePasskeys(page);
   await page.evaluate(() => delete window.preview.dependencies.ExtraSignInOptions);
+  await waitForText(/\d+ on right now/);
   await navigate('SignIn', { intent: 'follow' });
+  await waitForText('Sign in to follow');
   await capture('sign-in-passkey-first');
 }
 

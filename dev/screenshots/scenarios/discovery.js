@@ -9,7 +9,7 @@ const LONG_NAME = 'Madame Thibodeaux’s Oyster Saloon & Zydeco Social Club 🦪
 const FULL_GALLERY_PHOTO_COUNT = 20;
 
 // Keeps a heading clear of the title bar.
-const SCROLL_MARGIN = '120px';
+const SCROLL_MARGIN = '128px';
 
 async function scrollToHeading({ page }, name) {
   await page
@@ -174,7 +174,9 @@ export async function captureBusinessStates({ open, seed, firestore, nowMs }) {
   await app.page.context().setOffline(true);
   await app.navigate('Business', { businessId: 'pending' });
   await app.capture('business-loading');
+  await app.waitForText('We couldn’t load this');
+  await app.capture('business-error');
   await app.setOnline(false);
   await app.waitForText('This will load');
-  await app.capture('business-error');
+  await app.capture('business-offline-uncached');
 }

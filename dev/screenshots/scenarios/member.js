@@ -167,12 +167,16 @@ export async function captureEmptyLists(scenario) {
   await app.setOnline(false);
   await app.signIn(user);
   await app.press('Schedule', 'tab');
-  await app.capture('schedule-error');
+  await app.capture('schedule-offline-uncached');
   // The device reports a connection while Firestore still has none.
   await app.page.evaluate(() => window.preview.dependencies.network.setOnline(true));
   await app.capture('schedule-loading');
   await app.press('Following', 'tab');
   await app.capture('following-loading');
+  await app.waitForText('We couldn’t load this');
+  await app.capture('following-error');
+  await app.press('Schedule', 'tab');
+  await app.capture('schedule-error');
   await app.setOnline(true);
 
   await app.navigate('BlockedBusinesses');
