@@ -72,6 +72,17 @@ describe('Following', () => {
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
   });
 
+  test('says why Unfollow is disabled offline', async () => {
+    await seed.addFollow(member.user, member.business);
+    const app = await member.renderAsMember(FOLLOWING_ROUTE);
+    await screen.findByText('The Copper Pelican');
+
+    await app.setOnline(false);
+
+    expect(await screen.findByText('You’re offline, so you can’t unfollow.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Unfollow The Copper Pelican' })).toBeDisabled();
+  });
+
   test('restores an unfollowed business, still muted, on Undo', async () => {
     await seed.addFollow(member.user, member.business, { isMuted: true });
     await member.renderAsMember(FOLLOWING_ROUTE);

@@ -1,11 +1,12 @@
 import { Linking, StyleSheet, View } from 'react-native';
+import useIsOnline from '../../hooks/useIsOnline';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
 import Banner from '../ui/Banner';
 import SavedDataBanner from '../ui/SavedDataBanner';
-import WriteStatus from '../ui/WriteStatus';
 
 /** The offline banner of `query`, and a notice when this device cannot show live alerts. */
 export default function FollowingNotices({ query }) {
+  const isOnline = useIsOnline();
   const { permission, requestPermission } = useNotificationPermission();
   const actionsByPermission = {
     denied: { label: 'Settings', onPress: () => Linking.openSettings() },
@@ -15,7 +16,11 @@ export default function FollowingNotices({ query }) {
 
   return (
     <View>
-      <SavedDataBanner query={query} style={styles.notice} />
+      <SavedDataBanner
+        query={query}
+        message={isOnline ? undefined : 'You’re offline, so you can’t unfollow.'}
+        style={styles.notice}
+      />
       {action && (
         <Banner
           icon="notifications-off"
@@ -25,12 +30,10 @@ export default function FollowingNotices({ query }) {
           style={styles.notice}
         />
       )}
-      <WriteStatus style={styles.status} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { marginBottom: 10 },
-  status: { marginBottom: 10, marginLeft: 4 },
 });
