@@ -1,9 +1,10 @@
 import escapeHtml from 'escape-html';
 import { PAGE_STYLE } from './pageStyle.js';
 
-const LOGO_SVG = `<svg width="24" height="30" viewBox="0 0 24 30" aria-hidden="true">
-<path fill="#FFB02E" d="M12 0C5.4 0 0 5.2 0 11.7 0 20 12 30 12 30s12-10 12-18.3C24 5.2 18.6 0 12 0z"/>
-<path fill="#4526CF" d="M12.4 4c.4 3.4 4.6 5.4 4.6 9.4a5 5 0 0 1-10 0c0-1.7.8-3 1.9-4 .2 1.1.7 1.8 1.4 2.2C10 8.6 10.7 6 12.4 4z"/>
+const LOGO_SVG = `<svg width="28" height="36" viewBox="-280 -360 560 720" aria-hidden="true">
+<path fill="#FFFFFF" d="M0-360C155-360 280-237 280-84C280 84 128 232 34 344Q0 376-34 344C-128 232-280 84-280-84C-280-237-155-360 0-360Z"/>
+<circle fill="#2A1878" cy="-82" r="216"/>
+<path fill="#FFB02E" d="M14-250C22-176 122-146 122-42C122 28 68 76 0 76C-68 76-122 28-122-40C-122-82-102-116-76-140C-74-116-64-98-46-90C-62-160-34-218 14-250Z"/>
 </svg>`;
 
 function renderMetadata({ title, description, imageUrl, url }) {

@@ -28,11 +28,12 @@ main {
 main > img { display: block; width: 100%; aspect-ratio: 16 / 9; object-fit: cover; background: var(--tint); }
 article { padding: 24px 20px; }
 article > :last-child { margin-bottom: 0; }
-footer { padding: 24px 16px; color: var(--muted); font-size: 13px; text-align: center; }
+footer { padding: 24px 16px; color: var(--muted); font-size: 13px; text-align: center; text-wrap: balance; }
 h1 { margin: 0 0 8px; font-size: 28px; font-weight: 800; line-height: 1.2; letter-spacing: -0.4px; }
 h2 { margin: 24px 0 8px; font-size: 18px; font-weight: 800; }
 p, ul, ol { margin: 0 0 12px; }
 ul, ol { padding-left: 22px; }
+li + li { margin-top: 6px; }
 a { color: var(--link); }
 .muted { color: var(--muted); }
 .alert { color: var(--error); font-weight: 700; }
@@ -42,7 +43,7 @@ a { color: var(--link); }
   color: #FFFFFF; font-weight: 700; text-align: center; text-decoration: none;
 }
 .rows { padding: 0; list-style: none; }
-.rows li { padding: 10px 0; border-top: 1px solid var(--border); }
+.rows li { margin: 0; padding: 10px 0; border-top: 1px solid var(--border); }
 .rows li > * { display: block; }
 .rows a { font-weight: 700; text-decoration: none; }
 .rows small { color: var(--muted); font-size: 13px; }
