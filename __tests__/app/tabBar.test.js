@@ -11,7 +11,7 @@ test.each([
 ])(
   'at a width of %i, an owner’s labels have size %i and Go Live has width %i',
   async (width, fontSize, buttonWidth) => {
-    Dimensions.set({ window: { ...Dimensions.get('window'), width } });
+    Dimensions.set({ window: { ...Dimensions.get('window'), width, fontScale: 1 } });
 
     render(<MainTabBar selectedName="Map" onSelect={() => {}} />);
 

@@ -5,7 +5,7 @@ import { useNowMs } from '../../contexts/ClockContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { isBusinessLive } from '../../functions/shared/businesses';
 import { useOwnedBusinesses } from '../../hooks/useBusinesses';
-import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
+import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
 import Gradient from '../ui/Gradient';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
@@ -19,7 +19,7 @@ export default function GoLiveTabButton({ businessId }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const nowMs = useNowMs();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowScreen();
   const businesses = useOwnedBusinesses().data ?? [];
   if (businesses.length === 0) return null;
 

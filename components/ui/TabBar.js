@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE, RADIUS, SCREEN_PADDING, TAB_BAR_HEIGHT } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
+import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
 import useTabBarInset from '../../hooks/useTabBarInset';
 import { playSelectionHaptic } from '../../utils/haptics';
 import AppText from './AppText';
@@ -12,7 +12,7 @@ import Touchable from './Touchable';
 /** The floating pill. `tabs` is `[{ key, label, icon, isSelected, onPress }]`. `centerAction` sits between them. */
 export default function TabBar({ tabs, centerAction }) {
   const { colors } = useTheme();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowScreen();
   const bottom = useTabBarInset() - TAB_BAR_HEIGHT;
   const middleIndex = tabs.length / 2;
 

@@ -7,6 +7,7 @@ import Sheet from '../../components/ui/Sheet';
 import { useNowMs } from '../../contexts/ClockContext';
 import { isBusinessLive } from '../../functions/shared/businesses';
 import { useOwnedBusinesses } from '../../hooks/useBusinesses';
+import { sortByName } from '../../utils/sorting';
 
 export default function GoLiveScreen({ route }) {
   const nowMs = useNowMs();
@@ -38,7 +39,7 @@ export default function GoLiveScreen({ route }) {
     <GoLiveSheet business={business}>
       {businesses.length > 1 && (
         <ChipGroup
-          options={businesses.map(({ id, name }) => ({ value: id, label: name }))}
+          options={sortByName(businesses).map(({ id, name }) => ({ value: id, label: name }))}
           selectedValues={[business.id]}
           onToggle={setSelectedId}
         />

@@ -7,15 +7,14 @@ import { useNowMs } from '../../contexts/ClockContext';
 import { isBusinessLive } from '../../functions/shared/businesses';
 import { describeBusiness } from '../../functions/shared/descriptions';
 import { useOwnedBusinesses } from '../../hooks/useBusinesses';
+import { sortByName } from '../../utils/sorting';
 import { getBusinessStatus } from '../../utils/statusLabels';
 
 const HIDDEN_STATUS = { label: 'Hidden', color: 'error' };
 
 export default function BusinessSwitcherSheet({ navigation, route }) {
   const nowMs = useNowMs();
-  const businesses = [...(useOwnedBusinesses().data ?? [])].sort((first, second) =>
-    first.name.localeCompare(second.name),
-  );
+  const businesses = sortByName(useOwnedBusinesses().data ?? []);
 
   function renderBusiness(business) {
     const isSelected = business.id === route.params.businessId;

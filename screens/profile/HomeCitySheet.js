@@ -12,10 +12,7 @@ import { useUpdateProfile } from '../../hooks/useProfile';
 import { useUserId } from '../../hooks/useSession';
 import { updatePreferences } from '../../stores/preferencesStore';
 import { playSelectionHaptic } from '../../utils/haptics';
-
-function sortByName(cities) {
-  return [...cities].sort((first, second) => first.name.localeCompare(second.name));
-}
+import { sortByName } from '../../utils/sorting';
 
 // A neighborhood in several parts has one entry per part.
 function describeCoverage({ neighborhoods }) {

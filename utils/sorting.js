@@ -1,0 +1,3 @@
+export function sortByName(models) {
+  return [...models].sort((first, second) => first.name.localeCompare(second.name));
+}
