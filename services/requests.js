@@ -13,8 +13,11 @@ export function applyTimeout(promise, timeoutMs = REQUEST_TIMEOUT_MS) {
   return pTimeout(promise, { milliseconds: timeoutMs });
 }
 
-/** Resolves once the server has accepted or refused every write that is queued now. */
-export function waitForQueuedWrites(firebase) {
+/**
+ * Resolves once the server has accepted or refused every write that is queued now.
+ * It is async because the SDK throws synchronously for a terminated client, and callers expect a rejection.
+ */
+export async function waitForQueuedWrites(firebase) {
   return waitForPendingWrites(firebase.firestore);
 }
 
