@@ -75,6 +75,14 @@ test('a truncated result is announced', () => {
   expect(screen.getByText('Zoom in to see every place')).toBeOnTheScreen();
 });
 
+test('a truncated saved area says that places are missing, since zooming in would load none', () => {
+  const query = { isTruncated: true, isShowingSavedData: true, updatedAtMs: 0 };
+  render(<MapBanners query={query} />, { wrapper: Providers });
+
+  expect(screen.getByText('Some places weren’t saved')).toBeOnTheScreen();
+  expect(screen.queryByText('Zoom in to see every place')).not.toBeOnTheScreen();
+});
+
 test('the truncation banner replaces the location banner', () => {
   setLocationPermission('denied');
   render(<MapBanners query={{ isTruncated: false }} />, { wrapper: Providers });

@@ -3,7 +3,7 @@ import { useLocationPermission } from '../../hooks/useLocation';
 import Banner from '../ui/Banner';
 import SavedDataBanner from '../ui/SavedDataBanner';
 
-/** Shows at most two banners, since a third would cover the whole map of a small phone. */
+/** Shows only the most important banner, since a second would cover the locate button of a small phone. */
 export default function MapBanners({ query }) {
   const { permission, requestPermission } = useLocationPermission();
   const locationAction = {
@@ -11,13 +11,9 @@ export default function MapBanners({ query }) {
     undetermined: { label: 'Turn on', onPress: requestPermission },
   }[permission];
 
-  return (
-    <>
-      <SavedDataBanner query={query} />
-      {query.isTruncated && <Banner icon="scan" color="link" title="Zoom in to see every place" />}
-      {!query.isTruncated && locationAction && (
-        <Banner icon="location" color="link" title="Location is off" action={locationAction} />
-      )}
-    </>
-  );
+  if (query.isShowingSavedData) {
+    return <SavedDataBanner query={query} message={query.isTruncated && 'Some places weren’t saved'} />;
+  }
+  if (query.isTruncated) return <Banner icon="scan" color="link" title="Zoom in to see every place" />;
+  return locationAction && <Banner icon="location" color="link" title="Location is off" action={locationAction} />;
 }

@@ -108,8 +108,8 @@ export async function captureTruncatedArea({ open }) {
       '"isTruncated":true',
     );
   });
-  await app.waitForText('Zoom in to see every place');
-  await app.capture('map-truncated');
+  await app.waitForText('Some places weren’t saved');
+  await app.capture('map-partly-saved');
 }
 
 export async function captureLongContent({ open, seed, nowMs }) {
