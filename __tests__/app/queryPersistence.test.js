@@ -12,7 +12,7 @@ const sessions = [];
 beforeEach(() => AsyncStorage.clear());
 
 afterEach(() => {
-  jest.restoreAllMocks();
+  jest.useRealTimers().restoreAllMocks();
   for (const { queryClient, persistence } of sessions.splice(0)) {
     persistence.stop();
     persistence.clear();
@@ -71,6 +71,17 @@ describe('signing out', () => {
     persistence.stop();
     return persistence.clear();
   }
+
+  test('discards a write that was waiting for the throttle', async () => {
+    jest.useFakeTimers();
+    const queryClient = await startSession();
+    queryClient.setQueryData(SCHEDULE_KEY, SCHEDULE);
+
+    await signOut();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await AsyncStorage.getItem(getCacheKey(USER_ID))).toBeNull();
+  });
 
   test.each(['business', 'event'])('removes a hidden %s that the account could read', async (resource) => {
     const queryClient = await startSession([[[resource, 'id'], { hidden: true }]]);

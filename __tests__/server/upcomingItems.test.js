@@ -14,7 +14,7 @@ import {
 } from '../../functions/src/items/upcomingItems';
 import { setUpServer } from '../support/server';
 
-const { seed, functions, dependencies, readDocument, recordChange } = setUpServer();
+const { seed, firestore, functions, dependencies, readDocument, recordChange } = setUpServer();
 
 const addBusiness = async () => seed.addBusiness(await seed.addCity());
 const readBusiness = ({ id }) => readDocument(`businesses/${id}`);
@@ -87,7 +87,15 @@ test('a trigger whose write was already seen does not write again', async () => 
 });
 
 describe('the largest valid items, at twice the quota', () => {
-  const business = { id: 'largest', timezone: 'America/Chicago', lat: 30, lng: -90 };
+  const business = {
+    id: 'largest',
+    name: 'The Copper Pelican',
+    category: 'bar',
+    cityId: 'city',
+    timezone: 'America/Chicago',
+    lat: 30,
+    lng: -90,
+  };
   const longId = 'a'.repeat(200);
   const buildText = (length) => '🦞'.repeat(length);
   const buildModels = (count, buildDocument) =>
@@ -114,12 +122,19 @@ describe('the largest valid items, at twice the quota', () => {
   const businessDocument = buildBusinessDocument({ ...business, ...fields }, Date.now());
 
   test.each([
-    ['business', businessDocument],
-    ['map entry', buildMapEntry(businessDocument)],
+    ['businesses', businessDocument],
+    ['mapEntries', buildMapEntry(businessDocument)],
     ['futureEvents', buildFutureEventsDocument(items.events)],
-  ])('still fit in the %s document', (_, document) => {
-    expect(Buffer.byteLength(JSON.stringify(document))).toBeLessThan(1024 * 1024);
+  ])('still fit in a document of %s', async (collectionName, document) => {
+    const documentPath = `${collectionName}/${business.id}`;
+
+    await firestore.doc(documentPath).set(document);
+
+    expect(Buffer.byteLength(JSON.stringify(await readDocument(documentPath)))).toBeLessThan(1024 * 1024);
   });
+
+  // The nightly refresh would otherwise rebuild it in the tests below.
+  afterAll(() => firestore.doc(`businesses/${business.id}`).delete());
 
   test('are marked as truncated', () => {
     expect(fields.upcomingItems.isTruncated).toBe(true);
