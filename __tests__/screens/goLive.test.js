@@ -24,6 +24,15 @@ async function startMemberApp({ userFields, ...options } = {}) {
   return { member, business, app: await renderApp({ city, user: member, ...options }) };
 }
 
+/** Presses Go with `message` after the connection is lost, and waits for the error. */
+async function sendWithoutConnection(message) {
+  const { app } = await openSheet();
+  await fillField('Message', message);
+  await app.setConnected(false);
+  await press('Go');
+  await screen.findByText(/Check your connection/);
+}
+
 describe('the Go Live sheet', () => {
   test('goes live with a recent message in three taps from the map', async () => {
     const { business } = await openSheet({ stats: { recentMessages: ['Band starts in 10'] } });
@@ -45,22 +54,13 @@ describe('the Go Live sheet', () => {
   });
 
   test('keeps the message when the connection is lost', async () => {
-    const { app } = await openSheet();
-    await fillField('Message', 'Patio is open');
-    await app.setConnected(false);
+    await sendWithoutConnection('Patio is open');
 
-    await press('Go');
-
-    await screen.findByText(/Check your connection/);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Patio is open');
   });
 
   test('warns on closing that a request without an answer may still go through', async () => {
-    const { app } = await openSheet();
-    await fillField('Message', 'Patio is open');
-    await app.setConnected(false);
-    await press('Go');
-    await screen.findByText(/Check your connection/);
+    await sendWithoutConnection('Patio is open');
 
     await press('Close');
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { unpackMapEntry } from '../../functions/shared/mapEntries';
 import { readCityDirectory } from '../../scripts/cityImport/readCityDirectory';
 import { writeCityDocument, writeListings } from '../../scripts/cityImport/writeCity';
-import { connectBackend } from '../support/backend';
+import { connectBackend, createProjectId } from '../support/backend';
 import { CITY_SETTINGS, setUpCityDirectories } from '../support/cityDirectory';
 
-const { firestore, seed, findDocuments, readDocument } = connectBackend(`demo-test-${randomUUID().slice(0, 8)}`);
+const { firestore, seed, findDocuments, readDocument } = connectBackend(createProjectId());
 const createCityDirectory = setUpCityDirectories();
 
 const OSM_FILE = { 'osm_venues.csv': 'osm_id,name,category,lat,lng,city_venue_id\nnode/7,Tide,bar,30.02,-90.03,1' };

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { buildDemoDocuments } from '../../dev/demo/demoDocuments';
 import { storeDemoDocuments } from '../../dev/demo/storeDemoDocuments';
 import { DAY_MS } from '../../functions/shared/durations';
 import { rebuildUpcomingItems } from '../../functions/src/items/upcomingItems';
-import { connectBackend } from '../support/backend';
+import { connectBackend, createProjectId } from '../support/backend';
 
-const backend = connectBackend(`demo-test-${randomUUID().slice(0, 8)}`);
+const backend = connectBackend(createProjectId());
 const nowMs = Date.now();
 const documents = buildDemoDocuments(nowMs);
 

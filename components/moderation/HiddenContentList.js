@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { TARGET_TYPES } from '../../constants/moderation';
+import { ITEM_COLLECTION_BY_TYPE } from '../../functions/shared/moderation';
 import { useHiddenContent } from '../../hooks/useModeration';
 import Card from '../ui/Card';
 import ExpandableList from '../ui/ExpandableList';
@@ -8,9 +9,6 @@ import ModerationList from './ModerationList';
 import TargetRow from './TargetRow';
 
 const INITIAL_BUSINESS_COUNT = 20;
-
-// The title of any other target already names its type.
-const ITEM_TARGET_TYPES = ['special', 'event', 'popup'];
 
 const EMPTY_STATE = {
   icon: 'eye',
@@ -30,7 +28,8 @@ export default function HiddenContentList() {
           <TargetRow
             key={`${target.targetType} ${target.targetId}`}
             target={target}
-            detail={ITEM_TARGET_TYPES.includes(target.targetType) && TARGET_TYPES[target.targetType].label}
+            // The title of a target that is not an item already names its type.
+            detail={target.targetType in ITEM_COLLECTION_BY_TYPE && TARGET_TYPES[target.targetType].label}
           />
         ))}
       </Card>

@@ -1,14 +1,11 @@
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { buildBusinessDocument } from '../../functions/shared/businesses.js';
 import { writeMapEntry } from '../../functions/src/map/mapEntrySync.js';
 import { createVenueIndex } from './duplicates.js';
-
-const ALREADY_EXISTS_CODE = 6;
-const FAILED_PRECONDITION_CODE = 9;
 
 // With a round trip of 80 ms, this is the 500 writes a second at which Firestore advises to start.
 const MAX_CONCURRENT_COMMITS = 20;
@@ -70,7 +67,7 @@ async function writeListing(firestore, { candidateIds, fields }, snapshot) {
 }
 
 function classifyWriteError(error) {
-  if ([ALREADY_EXISTS_CODE, FAILED_PRECONDITION_CODE].includes(error.code)) return 'conflicting';
+  if ([GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION].includes(error.code)) return 'conflicting';
   throw error;
 }
 
